@@ -1,0 +1,3 @@
+export * from './batches';
+export * from './retry-timer';
+export * from './task-queue';

@@ -1,0 +1,2 @@
+export * from './random-index';
+export * from './shuffle-items';

@@ -1,0 +1,2 @@
+export * from './song';
+export * from './song-identity';
