@@ -1,0 +1,1 @@
+// Jest resolves style sheet imports to this module.
