@@ -1,0 +1,3 @@
+export * from './reign-dates';
+export * from './share-card';
+export * from './song-counts';
