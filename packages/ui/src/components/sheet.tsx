@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWide } from '../theme/use-is-wide';
+import { colors, sizes } from '../tokens';
+import { Entrance } from './entrance';
+import { SheetLayer } from './sheet-layer';
+import { Text } from './text';
+
+const DISMISS_DISTANCE = 80;
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for the backdrop, a drag down, Escape and Back. `children` include a cancel button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, or a centered dialog in a wide window. */
+export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const [drag, setDrag] = useState<{ startY: number; distance: number } | null>(null);
+
+  if (!isVisible) return null;
+
+  function updateDrag({ nativeEvent: { pageY } }: GestureResponderEvent) {
+    const startY = drag?.startY ?? pageY;
+    setDrag({ startY, distance: Math.max(pageY - startY, 0) });
+  }
+
+  function endDrag() {
+    setDrag(null);
+    if (drag && drag.distance > DISMISS_DISTANCE) onClose();
+  }
+
+  return (
+    <SheetLayer label={title} onClose={onClose}>
+      <View
+        className={`flex-1 ${isWide ? 'items-center justify-center pb-6' : 'justify-end'}`}
+        style={{ paddingTop: insets.top + sizes.gutter }}
+      >
+        <Entrance style={styles.backdrop}>
+          <View
+            className="flex-1"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+        </Entrance>
+        <Entrance offset={isWide ? 16 : 160} style={isWide ? styles.dialog : styles.sheet}>
+          <View
+            className={`shrink border-divider bg-card ${isWide ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
+            style={{ transform: [{ translateY: drag?.distance ?? 0 }] }}
+          >
+            <View
+              className={`px-gutter pb-3 ${isWide ? 'pt-7' : 'pt-2.5 web:touch-none'}`}
+              onStartShouldSetResponder={() => !isWide}
+              onResponderGrant={updateDrag}
+              onResponderMove={updateDrag}
+              onResponderRelease={endDrag}
+              onResponderTerminate={endDrag}
+            >
+              {!isWide && <View className="mb-5 h-1 w-9 self-center rounded-full bg-track" />}
+              <Text role="heading" aria-level={2} variant="heading" color="primary">
+                {title}
+              </Text>
+            </View>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: Math.max(isWide ? 0 : insets.bottom, sizes.gutter) },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </Entrance>
+      </View>
+    </SheetLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: { flexShrink: 1 },
+  dialog: { flexShrink: 1, width: sizes.form },
+  content: { gap: 16, paddingHorizontal: sizes.gutter, paddingTop: 4 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { sizes } from '../tokens';
+import { Artwork } from './artwork';
+import { Text } from './text';
+
+interface SongRowProps {
+  title: string;
+  subtitle: string;
+  /** Omit it for a row without artwork. */
+  artwork?: { url: string | null | undefined; seed: string };
+  trailing?: ReactNode;
+  className?: string;
+}
+
+export function SongRow({ title, subtitle, artwork, trailing, className = '' }: SongRowProps) {
+  return (
+    <View className={`min-h-row flex-row items-center gap-3 py-2.5 ${className}`}>
+      {artwork && <Artwork {...artwork} size={sizes.rowArtwork} />}
+      <View className="flex-1">
+        <Text variant="bodyMedium" numberOfLines={1} className="text-left">
+          {title}
+        </Text>
+        <Text variant="caption" color="mutedForeground" numberOfLines={1} className="text-left">
+          {subtitle}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
