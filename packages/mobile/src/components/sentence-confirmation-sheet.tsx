@@ -1,0 +1,70 @@
+import type { SongDetails } from '@regnal/core';
+import { Artwork, Button, ErrorText, Sheet, Text } from '@regnal/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useTrackedAction } from '../hooks/use-action';
+import { useClient } from '../hooks/use-client';
+import { getErrorText } from '../i18n/error-text';
+import { formatArtist, formatTitle } from '../i18n/format';
+import {
+  closeSentenceConfirmation,
+  useSentenceConfirmationStore,
+} from '../stores/sentence-confirmation-store';
+import { showToast } from '../stores/toast-store';
+
+export function SentenceConfirmationSheet() {
+  const song = useSentenceConfirmationStore((state) => state.song);
+  return song && <SongConfirmation song={song} />;
+}
+
+function SongConfirmation({ song }: { song: SongDetails }) {
+  const { t } = useTranslation('player');
+  const { sentences } = useClient();
+  const isPardoned = useStore(sentences.store, (state) => state.pardons.has(song.libraryId));
+  const { runAction, isRunning, errorCode } = useTrackedAction();
+
+  async function createSentence() {
+    const isFirstSentence = sentences.store.getState().sentences.length === 0;
+    await sentences.createSentence(song);
+    closeSentenceConfirmation();
+    showToast(
+      isFirstSentence
+        ? t('confirmation.firstCreated')
+        : t('confirmation.created', { title: formatTitle(song) }),
+    );
+  }
+
+  return (
+    <Sheet isVisible title={t('confirmation.title')} onClose={closeSentenceConfirmation}>
+      <View className="flex-row items-center gap-3">
+        <Artwork url={song.artworkUrl} seed={song.libraryId} size={56} />
+        <View className="flex-1">
+          <Text variant="bodyStrong" numberOfLines={2} className="text-left">
+            {formatTitle(song)}
+          </Text>
+          <Text color="mutedForeground" numberOfLines={1} className="text-left">
+            {formatArtist(song)}
+          </Text>
+        </View>
+      </View>
+      <Text color="mutedForeground">{t('confirmation.message')}</Text>
+      {isPardoned && <Text color="accent">{t('confirmation.removesPardon')}</Text>}
+      {errorCode && <ErrorText>{getErrorText(errorCode)}</ErrorText>}
+      <View className="mt-1 gap-2.5">
+        <Button
+          variant="danger"
+          label={t('createSentence')}
+          isLoading={isRunning}
+          onPress={() => runAction(createSentence)}
+        />
+        <Button
+          variant="secondary"
+          label={t('confirmation.cancel')}
+          onPress={closeSentenceConfirmation}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Try again',
+  share: 'Share',
+  signOut: 'Sign out',
+  loading: 'Loading',
+  reignNumber: 'Reign {{number, number}}',
+  songCount_one: '{{count, number}} song',
+  songCount_other: '{{count, number}} songs',
+  dayCount_one: '{{count, number}} day',
+  dayCount_other: '{{count, number}} days',
+  song: {
+    untitled: 'Untitled song',
+    unknownArtist: 'Unknown artist',
+  },
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    justNow: 'just now',
+    minutesAgo: '{{count, number}} min ago',
+    hoursAgo_one: '{{count, number}} hour ago',
+    hoursAgo_other: '{{count, number}} hours ago',
+    daysAgo_one: 'yesterday',
+    daysAgo_other: '{{count, number}} days ago',
+  },
+} as const;

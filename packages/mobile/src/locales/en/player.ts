@@ -1,0 +1,27 @@
+export const player = {
+  play: 'Play',
+  pause: 'Pause',
+  skip: 'Skip',
+  restart: 'Restart song',
+  seek: 'Song position',
+  seekValue: '{{elapsed}} of {{duration}}',
+  openNowPlaying: '{{title}}, {{artist}}. Open Now Playing',
+  songWithoutDetails: 'Up next',
+  detailsUnavailable: 'Song details aren’t available yet',
+  createPardon: 'Pardon',
+  deletePardon: 'Remove pardon',
+  createPardonForSong: 'Pardon {{title}}',
+  deletePardonForSong: 'Remove pardon from {{title}}',
+  pardonPending: 'Waiting to sync',
+  firstPardon: 'Pardoned. It’s now loved in Apple Music and in your “{{playlist}}” playlist.',
+  createSentence: 'Banish',
+  confirmation: {
+    title: 'Banish this song?',
+    message:
+      'It leaves the shuffle and is disliked in Apple Music. Nothing is deleted until you send a warrant and your Mac carries it out.',
+    removesPardon: 'This also removes its pardon.',
+    cancel: 'Keep it',
+    created: 'Banished “{{title}}”',
+    firstCreated: 'Banished. It waits in the Register, where you can still show mercy.',
+  },
+} as const;
