@@ -1,0 +1,9 @@
+from regnal_server.schemas import Schema, SignedPayload
+
+
+class PurchaseCreate(Schema):
+    signed_transaction: SignedPayload
+
+
+class PurchaseNotification(Schema):
+    signed_payload: SignedPayload
