@@ -70,13 +70,13 @@ export class FakePlayer implements PlayerPort {
   async loadQueue(items: readonly QueueItem[], offsetMs: number): Promise<RejectedItem[]> {
     assertQueueLength(items.length);
     await this.stop();
+    const { loadedItems, rejectedItems } = await this.resolveItems(items);
     if (this.isPreparationStalled) {
       await new Promise<void>((resolve) =>
         this.options.clock.startTimer(PREPARATION_TIMEOUT_MS, resolve),
       );
       throw new AppError('playback_failed', `Preparation exceeded ${PREPARATION_TIMEOUT_MS} ms`);
     }
-    const { loadedItems, rejectedItems } = await this.resolveItems(items);
     const [firstItem] = loadedItems;
     if (firstItem && firstItem.entryId === items[0]?.entryId) {
       this.runCommand(() => {

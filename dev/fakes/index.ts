@@ -3,6 +3,7 @@ export * from './fake-apple-sign-in';
 export * from './fake-billing';
 export * from './fake-clock';
 export * from './fake-device';
+export * from './fake-music';
 export * from './fake-player';
 export * from './memory-session-store';
 export * from './memory-storage';

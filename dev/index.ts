@@ -1,0 +1,4 @@
+import { createExpoGoServices } from './app/expo-go-services';
+import { registerApp } from './app/register-app';
+
+registerApp(createExpoGoServices());
