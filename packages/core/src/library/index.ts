@@ -1,0 +1,3 @@
+export * from './library-service';
+export * from './sentence-checker';
+export type * from './types';

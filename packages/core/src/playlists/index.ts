@@ -1,0 +1,2 @@
+export * from './playlist-reconciler';
+export * from './types';

@@ -1,0 +1,72 @@
+import type { SentenceStoreState } from '../sentences/types';
+import type { PlaylistKind } from './types';
+
+/** A revision names one change of the register, such as one sentence or its revocation. */
+export interface PlaylistWrite {
+  type: 'add' | 'remove';
+  libraryId: string;
+  revision: string;
+}
+
+/**
+ * What this device knows about a playlist's entries: the revision whose write Apple confirmed, by
+ * library ID. Null means that a write was attempted, so the song may or may not be an entry.
+ */
+export type ConfirmedRevisions = ReadonlyMap<string, string | null>;
+
+export interface PlaylistPlan {
+  writes: PlaylistWrite[];
+  /** The songs to forget with no call: they are struck, or their removal is settled. */
+  obsoleteIds: string[];
+}
+
+const REMOVED_PREFIX = 'removed:';
+
+/** Returns the writes that the register asks for, whether or not they are done. */
+function listExpectedWrites(kind: PlaylistKind, register: SentenceStoreState): PlaylistWrite[] {
+  if (kind === 'pardoned') {
+    return Array.from(register.pardons.values(), ({ libraryId, pardonedAt }) => ({
+      type: 'add',
+      libraryId,
+      revision: `added:${Date.parse(pardonedAt)}`,
+    }));
+  }
+  const writes = new Map<string, PlaylistWrite>();
+  for (const { id, libraryId, state, isPlaylistUpdated } of register.sentences) {
+    if (state === 'awaiting') {
+      writes.set(libraryId, { type: 'add', libraryId, revision: `added:${id}` });
+    } else if (!isPlaylistUpdated && !register.banishedLibraryIds.has(libraryId)) {
+      // Another phone may have added this entry, so it needs removal even if it is unknown here.
+      // Rows are sorted newest first, and the newest revocation is the revision.
+      if (writes.has(libraryId)) continue;
+      writes.set(libraryId, { type: 'remove', libraryId, revision: REMOVED_PREFIX + id });
+    }
+  }
+  return [...writes.values()];
+}
+
+/** Returns what remains to be done for the playlist of `kind` to match `register`. */
+export function planPlaylist(
+  kind: PlaylistKind,
+  register: SentenceStoreState,
+  confirmedRevisions: ConfirmedRevisions,
+): PlaylistPlan {
+  const expectedWrites = listExpectedWrites(kind, register);
+  const writes = expectedWrites.filter(
+    ({ libraryId, revision }) => confirmedRevisions.get(libraryId) !== revision,
+  );
+  const expectedIds = new Set(expectedWrites.map((write) => write.libraryId));
+  const struckIds = new Set(
+    register.sentences.filter((row) => row.state === 'struck').map((row) => row.libraryId),
+  );
+
+  const obsoleteIds: string[] = [];
+  for (const [libraryId, revision] of confirmedRevisions) {
+    if (expectedIds.has(libraryId)) continue;
+    // Deleting a song removes its entries, and a write could add it to the library again.
+    if (struckIds.has(libraryId) || revision?.startsWith(REMOVED_PREFIX))
+      obsoleteIds.push(libraryId);
+    else writes.push({ type: 'remove', libraryId, revision: REMOVED_PREFIX });
+  }
+  return { writes, obsoleteIds };
+}
