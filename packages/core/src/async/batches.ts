@@ -17,8 +17,9 @@ export function yieldToEventLoop(): Promise<void> {
 export async function forEachInBatches<T>(
   items: readonly T[],
   visit: (item: T) => void,
+  batchSize = BATCH_SIZE,
 ): Promise<void> {
-  for (const [index, batch] of splitIntoChunks(items, BATCH_SIZE).entries()) {
+  for (const [index, batch] of splitIntoChunks(items, batchSize).entries()) {
     if (index > 0) await yieldToEventLoop();
     batch.forEach(visit);
   }

@@ -27,7 +27,7 @@ export interface PlaybackProgress {
   offsetMs: number;
 }
 
-/** Actions reject only if storage fails. A playback failure becomes `notice`. */
+/** A playback failure becomes `notice`. On a locked web client, actions reject with `unlock_required`. */
 export interface PlaybackApi {
   store: StoreApi<PlaybackState>;
   /** Separate from `store`, so that only the progress bar renders as time passes. */

@@ -1,0 +1,46 @@
+import { getLibraryId, type LocalReign } from '../reign';
+
+/** With the current entry, the player holds at most 100. */
+export const MAX_UPCOMING_COUNT = 99;
+
+/** Chooses which remaining entries this device can play now. The others stay unplayed. */
+export class QueuePlanner {
+  /** Null while online, when every song can stream. */
+  private downloadedLibraryIds: ReadonlySet<string> | null = null;
+  private readonly failedEntryIds = new Set<string>();
+
+  constructor(private readonly reign: LocalReign) {}
+
+  get isOffline(): boolean {
+    return this.downloadedLibraryIds !== null;
+  }
+
+  /** A change of connectivity also gives the failed entries another attempt. */
+  setDownloadedSongs(libraryIds: readonly string[] | null): void {
+    this.downloadedLibraryIds = libraryIds && new Set(libraryIds);
+    this.clearFailures();
+  }
+
+  recordFailure(entryId: string): void {
+    this.failedEntryIds.add(entryId);
+  }
+
+  clearFailures(): void {
+    this.failedEntryIds.clear();
+  }
+
+  isReachable(entryId: string): boolean {
+    return this.downloadedLibraryIds?.has(getLibraryId(entryId)) ?? true;
+  }
+
+  listUpcomingEntryIds(currentEntryId: string | null, limit: number): string[] {
+    if (!this.reign.isRunning) return [];
+    return this.reign.order.listNextEntryIds(
+      limit,
+      (entryId) =>
+        this.isReachable(entryId) &&
+        entryId !== currentEntryId &&
+        !this.failedEntryIds.has(entryId),
+    );
+  }
+}

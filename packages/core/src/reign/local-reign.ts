@@ -1,0 +1,247 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { forEachInBatches, TaskQueue, yieldToEventLoop } from '../async';
+import { AppError } from '../errors';
+import type { RandomByteSource } from '../ports';
+import type { SentenceStoreState } from '../sentences/types';
+import type { StoredValue, UserDatabase } from '../storage';
+import { readBaseOrder } from './base-order-storage';
+import { getLibraryId, type Entry } from './entry';
+import { assignRandomSortKeys } from './insert-entries';
+import { ReignOrder } from './reign-order';
+import {
+  formatInsertedEvent,
+  parseInsertedEvent,
+  readUnavailableSongs,
+  type ReignHeader,
+  type ReignRecords,
+  type UnavailableSongs,
+} from './reign-records';
+import type { ReignStoreState } from './types';
+
+const RECENT_SONG_COUNT = 50;
+/** Above this many consumed events at once, one rebuild is faster than removing each entry. */
+const MAX_INCREMENTAL_EVENT_COUNT = 100;
+
+interface LocalReignOptions {
+  database: UserDatabase;
+  records: ReignRecords;
+  sentenceStore: StoreApi<SentenceStoreState>;
+  getRandomBytes: RandomByteSource;
+  /** Called when the remaining entries change other than by an ordinary advance. */
+  onOrderChange(): void;
+}
+
+/**
+ * This device's copy of the reign: the order in memory, kept equal to its stored records. Methods
+ * stage their writes, and the caller commits them.
+ */
+export class LocalReign {
+  readonly store: StoreApi<ReignStoreState>;
+  readonly records: ReignRecords;
+  /** Serializes the changes that span several tasks: scans, merges and new reigns. */
+  readonly structureQueue = new TaskQueue();
+  order = new ReignOrder([]);
+  private unavailableSongs: StoredValue<UnavailableSongs> | null = null;
+
+  constructor(private readonly options: LocalReignOptions) {
+    this.records = options.records;
+    this.store = createStore(() => this.getStoreState());
+  }
+
+  get header(): ReignHeader | null {
+    return this.records.header.get();
+  }
+
+  get isRunning(): boolean {
+    return this.header !== null && this.header.endedAt === null;
+  }
+
+  get unavailable(): StoredValue<UnavailableSongs> {
+    if (!this.unavailableSongs) throw new Error('LocalReign.load has not completed.');
+    return this.unavailableSongs;
+  }
+
+  /** Reads the whole order. Call it after the sentences have loaded. */
+  async load(): Promise<void> {
+    const { database } = this.options;
+    const { consumedLog, insertedLog, counter } = this.records;
+    this.unavailableSongs = await readUnavailableSongs(database);
+    if (!this.header) return;
+
+    const { id, baseSongCount } = this.header;
+    const order = new ReignOrder(await readBaseOrder(database.storage.chunks, id, baseSongCount));
+    await consumedLog.load();
+    await insertedLog.load();
+    await forEachInBatches(consumedLog.items, (entryId) => order.addConsumedEvent(entryId));
+    await forEachInBatches(insertedLog.items, (text) =>
+      order.addInsertedEvent(parseInsertedEvent(text)),
+    );
+    const [position] = counter.get();
+    if (order.position !== position) {
+      const message = `The consumed log has ${order.position} entries; expected ${position}.`;
+      throw new AppError('storage_corrupt', message);
+    }
+    await yieldToEventLoop();
+    this.order = order;
+    this.rebuildOrder();
+  }
+
+  /** Switches to another reign, whose base order is already stored. Call `rebuildOrder` next. */
+  replaceReign(header: Omit<ReignHeader, 'earlierLibraryIds'>, order: ReignOrder): void {
+    this.records.header.set({ ...header, earlierLibraryIds: this.listRecentLibraryIds() });
+    this.records.consumedLog.replace([]);
+    this.records.insertedLog.replace([]);
+    this.records.sentEventCounts.set([0, 0]);
+    this.order = order;
+  }
+
+  /** Returns false unless `entryId` was still to play. */
+  consumeEntry(entryId: string): boolean {
+    if (!this.isRunning || !this.order.consumeEntry(entryId)) return false;
+    this.records.consumedLog.append([entryId]);
+    this.publishState();
+    return true;
+  }
+
+  /** Adds another device's plays. Returns the ones that are new here. */
+  addConsumedEvents(entryIds: readonly string[]): string[] {
+    const { order } = this;
+    const isIncremental = entryIds.length <= MAX_INCREMENTAL_EVENT_COUNT;
+    const newEntryIds = entryIds.filter(
+      (entryId) =>
+        (isIncremental && order.consumeEntry(entryId)) || order.addConsumedEvent(entryId),
+    );
+    this.records.consumedLog.append(newEntryIds);
+    if (!isIncremental) order.rebuild();
+    return newEntryIds;
+  }
+
+  /** Returns whether any event is new here; if so, the order needs a rebuild. */
+  addInsertedEvents(entries: readonly Entry[]): boolean {
+    const newEntries = entries.filter((entry) => this.order.addInsertedEvent(entry));
+    this.records.insertedLog.append(newEntries.map(formatInsertedEvent));
+    return newEntries.length > 0;
+  }
+
+  /** Inserts, at random unplayed indexes, those `libraryIds` that are eligible and have no entry. */
+  insertMissingSongs(libraryIds: Iterable<string>): void {
+    this.insertEntries(this.order.findMissingEntryIds(libraryIds));
+  }
+
+  insertEntries(entryIds: readonly string[]): void {
+    if (entryIds.length === 0) return;
+    const remainingEntries = this.order.listRemainingEntries();
+    this.addInsertedEvents(
+      assignRandomSortKeys(entryIds, remainingEntries, this.options.getRandomBytes),
+    );
+    this.order.rebuild();
+    this.publishOrder();
+  }
+
+  /** Applies the current sentences and unavailable songs, and schedules each spared song. */
+  rebuildOrder(): void {
+    if (!this.header) return;
+    const revocationCounts = new Map<string, number>();
+    for (const { libraryId, revokedInReignNumber } of this.sentenceState.sentences) {
+      if (revokedInReignNumber === this.header.number) {
+        revocationCounts.set(libraryId, (revocationCounts.get(libraryId) ?? 0) + 1);
+      }
+    }
+    this.order.rebuild({ excludedLibraryIds: this.getExcludedLibraryIds(), revocationCounts });
+    this.insertMissingSongs(this.listSparedLibraryIds());
+    this.publishOrder();
+  }
+
+  /** Takes songs that Apple reports unavailable out of the total, so that the reign can end. */
+  markUnavailable(libraryIds: readonly string[]): void {
+    const { libraryIds: previousIds, unsent } = this.unavailable.get();
+    this.unavailable.set({
+      libraryIds: [...new Set([...previousIds, ...libraryIds])],
+      unsent: {
+        libraryIds: [...(unsent?.libraryIds ?? []), ...libraryIds],
+        isReplacement: unsent?.isReplacement ?? false,
+      },
+    });
+    this.rebuildOrder();
+  }
+
+  /** Queues the whole unavailable set, for a reign that the server does not have. */
+  resendUnavailableSongs(): void {
+    const { libraryIds } = this.unavailable.get();
+    const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: true } : null;
+    this.unavailable.set({ libraryIds, unsent });
+  }
+
+  /** Sets `endedAt`, which is final. */
+  endReign(endedAt: string): void {
+    if (!this.header || this.header.endedAt !== null) return;
+    this.records.header.set({ ...this.header, endedAt });
+    this.publishOrder();
+  }
+
+  /** Whether playback may continue at `entryId`: it is unplayed, or was the last one to count. */
+  isResumable(entryId: string): boolean {
+    return (
+      this.isRunning &&
+      this.order.isEligible(entryId) &&
+      (entryId === this.records.consumedLog.items.at(-1) || this.order.isRemaining(entryId))
+    );
+  }
+
+  getExcludedLibraryIds(): Set<string> {
+    return new Set([
+      ...this.sentenceState.banishedLibraryIds,
+      ...this.unavailable.get().libraryIds,
+    ]);
+  }
+
+  /** Returns every song that this reign has heard of, eligible or not. */
+  getKnownLibraryIds(): Set<string> {
+    const libraryIds = this.order.getKnownLibraryIds();
+    for (const libraryId of this.listSparedLibraryIds()) libraryIds.add(libraryId);
+    return libraryIds;
+  }
+
+  listRecentLibraryIds(): string[] {
+    const libraryIds = this.records.consumedLog.items.slice(-RECENT_SONG_COUNT).map(getLibraryId);
+    const earlierIds = this.header?.earlierLibraryIds ?? [];
+    return [...new Set([...libraryIds.reverse(), ...earlierIds])].slice(0, RECENT_SONG_COUNT);
+  }
+
+  publishOrder(): void {
+    this.publishState();
+    this.options.onOrderChange();
+  }
+
+  private publishState(): void {
+    const { position, remainingCount } = this.order;
+    this.records.counter.set([position, position + (this.isRunning ? remainingCount : 0)]);
+    this.store.setState(this.getStoreState());
+  }
+
+  private getStoreState(): ReignStoreState {
+    const { header } = this;
+    const [position, totalEntryCount] = this.records.counter.get();
+    return {
+      current: header && {
+        number: header.number,
+        startedAt: header.startedAt,
+        endedAt: header.endedAt,
+        position,
+        totalEntryCount,
+      },
+      pastReigns: this.records.pastReigns.get(),
+    };
+  }
+
+  private get sentenceState(): SentenceStoreState {
+    return this.options.sentenceStore.getState();
+  }
+
+  private listSparedLibraryIds(): string[] {
+    return this.sentenceState.sentences
+      .filter(({ state }) => state === 'spared')
+      .map(({ libraryId }) => libraryId);
+  }
+}

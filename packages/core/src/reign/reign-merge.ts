@@ -1,0 +1,135 @@
+import type { ReignState, ReignSummary } from '../api/generated';
+import { yieldToEventLoop } from '../async';
+import type { ChunkStore } from '../ports';
+import { writeBaseOrder } from './base-order-storage';
+import { getLibraryId } from './entry';
+import type { LocalReign } from './local-reign';
+import { ReignOrder } from './reign-order';
+
+export interface ReignMergeResult {
+  isReplaced: boolean;
+  /** The entries that another device consumed since the last merge. */
+  consumedEntryIds: readonly string[];
+}
+
+/** The synchronous part of a merge. `isEligibilityChanged`: the merged sentences changed it. */
+export type ApplyReignMerge = (isEligibilityChanged: boolean) => ReignMergeResult;
+
+/**
+ * Does the slow part of merging the server's reign, and returns the rest as a function, which the
+ * caller runs in the same commit as the sentences and the cursor. Run both on `structureQueue`.
+ */
+export async function prepareReignMerge(
+  reign: LocalReign,
+  remote: ReignState | null,
+  pastReigns: readonly ReignSummary[],
+  chunks: ChunkStore,
+): Promise<ApplyReignMerge> {
+  const local = reign.header;
+  const mergeHeader = (): void => {
+    reign.records.serverReign.set(remote && { id: remote.id, isEnded: remote.endedAt !== null });
+    mergePastReigns(reign, pastReigns);
+  };
+
+  if (remote && remote.id === local?.id) {
+    return (isEligibilityChanged) => {
+      mergeHeader();
+      const consumedEntryIds = mergeEvents(reign, remote, isEligibilityChanged);
+      return { isReplaced: false, consumedEntryIds };
+    };
+  }
+
+  // A higher number replaces a lower one. For one number, the server's base order wins.
+  if (remote?.baseOrder && remote.number >= (local?.number ?? 0)) {
+    const adoptReign = await prepareAdoption(reign, remote, remote.baseOrder, chunks);
+    return () => {
+      mergeHeader();
+      adoptReign();
+      return { isReplaced: true, consumedEntryIds: [] };
+    };
+  }
+
+  // This device is ahead. It keeps its reign, and learns only of songs that others discovered.
+  return (isEligibilityChanged) => {
+    mergeHeader();
+    if (isEligibilityChanged) reign.rebuildOrder();
+    reign.insertMissingSongs(remote ? listRemoteLibraryIds(remote) : []);
+    return { isReplaced: false, consumedEntryIds: [] };
+  };
+}
+
+async function prepareAdoption(
+  reign: LocalReign,
+  remote: ReignState,
+  baseOrder: readonly string[],
+  chunks: ChunkStore,
+): Promise<() => void> {
+  await writeBaseOrder(chunks, remote.id, baseOrder);
+  const undiscoveredIds = reign.getKnownLibraryIds();
+  await yieldToEventLoop();
+  baseOrder.forEach((libraryId) => undiscoveredIds.delete(libraryId));
+  reign.unavailable.get().libraryIds.forEach((libraryId) => undiscoveredIds.delete(libraryId));
+  await yieldToEventLoop();
+
+  return () => {
+    const { id, number, startedAt } = remote;
+    const ownPlays = reign.header?.number === number ? reign.records.consumedLog.items : [];
+    reign.replaceReign(
+      { id, number, startedAt, endedAt: null, baseSongCount: baseOrder.length },
+      new ReignOrder(baseOrder),
+    );
+    reign.unavailable.set({ libraryIds: [], unsent: null });
+    mergeEvents(reign, remote, true);
+    reign.addConsumedEvents(ownPlays);
+    reign.insertMissingSongs(undiscoveredIds);
+    reign.publishOrder();
+  };
+}
+
+function mergeEvents(
+  reign: LocalReign,
+  remote: ReignState,
+  isEligibilityChanged: boolean,
+): string[] {
+  const { consumedLog, insertedLog, sentEventCounts } = reign.records;
+  const [consumedCount, insertedCount] = sentEventCounts.get();
+  const isConsumedLogSent = consumedCount === consumedLog.items.length;
+  const isInsertedLogSent = insertedCount === insertedLog.items.length;
+
+  const consumedEntryIds = reign.addConsumedEvents(remote.consumedEntryIds);
+  const hasInsertions = reign.addInsertedEvents(remote.insertedEntries);
+  // Behind an unsent local event, the server's own events are sent back to it, which is harmless.
+  sentEventCounts.set([
+    isConsumedLogSent ? consumedLog.items.length : consumedCount,
+    isInsertedLogSent ? insertedLog.items.length : insertedCount,
+  ]);
+
+  if (remote.unavailableLibraryIds) mergeUnavailableSongs(reign, remote.unavailableLibraryIds);
+  if (remote.endedAt) reign.endReign(remote.endedAt);
+  if (isEligibilityChanged || hasInsertions || remote.unavailableLibraryIds) reign.rebuildOrder();
+  else reign.publishOrder();
+  return consumedEntryIds;
+}
+
+function mergeUnavailableSongs(reign: LocalReign, remoteIds: readonly string[]): void {
+  const { unsent } = reign.unavailable.get();
+  if (unsent?.isReplacement) return;
+  const libraryIds = [...new Set([...remoteIds, ...(unsent?.libraryIds ?? [])])];
+  reign.unavailable.set({ libraryIds, unsent });
+}
+
+function mergePastReigns(reign: LocalReign, remoteSummaries: readonly ReignSummary[]): void {
+  const { pastReigns } = reign.records;
+  const summaries = new Map(
+    [...pastReigns.get(), ...remoteSummaries].map((summary) => [summary.number, summary]),
+  );
+  pastReigns.set([...summaries.values()].sort((a, b) => a.number - b.number));
+}
+
+function listRemoteLibraryIds(remote: ReignState): string[] {
+  const unavailableIds = new Set(remote.unavailableLibraryIds);
+  return remote.insertedEntries
+    .map(({ entryId }) => getLibraryId(entryId))
+    .concat(remote.baseOrder ?? [])
+    .filter((libraryId) => !unavailableIds.has(libraryId));
+}

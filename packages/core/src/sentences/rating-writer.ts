@@ -1,0 +1,72 @@
+import { CoalescedTask, RetryTimer } from '../async';
+import { getErrorCode } from '../errors';
+import type { ClockPort } from '../ports';
+import type { RecordWriter } from '../storage';
+import type { SentenceRepository } from './sentence-repository';
+
+type Rating = 1 | -1 | null;
+
+interface RatingWriterOptions {
+  repository: SentenceRepository;
+  writer: RecordWriter;
+  clock: ClockPort;
+  setRating(libraryId: string, rating: Rating): Promise<void>;
+  logError(error: unknown): void;
+}
+
+/**
+ * Writes Apple Music ratings. The queue holds only song IDs, and each rating is derived when it is
+ * sent, so a retry or a rapid toggle cannot leave an outdated one.
+ */
+export class RatingWriter {
+  private readonly task = new CoalescedTask(() => this.writeStaleRatings());
+  private readonly retryTimer: RetryTimer;
+  private isStopped = false;
+
+  constructor(private readonly options: RatingWriterOptions) {
+    this.retryTimer = new RetryTimer(options.clock, () => this.writeRatings());
+  }
+
+  writeRatings(): void {
+    this.task.run().catch(this.options.logError);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.retryTimer.reset();
+  }
+
+  private async writeStaleRatings(): Promise<void> {
+    const { repository, writer, setRating } = this.options;
+    for (const libraryId of [...repository.staleRatingIds]) {
+      if (this.isStopped) return;
+      const rating = this.getRating(libraryId);
+      try {
+        if (!this.isStruck(libraryId)) await setRating(libraryId, rating);
+      } catch (error) {
+        if (this.isStopped) return;
+        // Moving the song to the end keeps one that always fails from blocking the others.
+        repository.staleRatingIds.delete(libraryId);
+        repository.staleRatingIds.add(libraryId);
+        this.retryTimer.recordFailure();
+        if (getErrorCode(error) === 'unexpected') throw error;
+        return;
+      }
+      if (this.getRating(libraryId) === rating) repository.markRatingWritten(libraryId);
+      await writer.commit();
+    }
+    this.retryTimer.reset();
+  }
+
+  private getRating(libraryId: string): Rating {
+    const { banishedLibraryIds, pardons } = this.options.repository.store.getState();
+    if (banishedLibraryIds.has(libraryId)) return -1;
+    return pardons.has(libraryId) ? 1 : null;
+  }
+
+  /** Rating a deleted song could add it back to the library. */
+  private isStruck(libraryId: string): boolean {
+    const { sentences } = this.options.repository.store.getState();
+    return sentences.some((row) => row.libraryId === libraryId && row.state === 'struck');
+  }
+}

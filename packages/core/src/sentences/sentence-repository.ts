@@ -1,0 +1,109 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Pardon, State } from '../api';
+import { readParsedCollection, type UserDatabase } from '../storage';
+import { Outbox } from './outbox';
+import { projectSentences, toSentenceRow } from './sentence-projection';
+import { pardonSchema, sentenceSchema } from './sentence-schemas';
+import type { SentenceRow, SentenceStoreState } from './types';
+
+const SENTENCE_COLLECTION = 'sentences';
+const PARDON_COLLECTION = 'pardons';
+export const RATING_COLLECTION = 'ratings';
+
+/**
+ * Stores the server's sentences and pardons, the outbox, and the songs whose Apple Music rating is
+ * out of date. They share a commit, so that an action is stored whole or not at all.
+ */
+export class SentenceRepository {
+  readonly store = createStore<SentenceStoreState>(() => ({
+    ...projectSentences({ sentences: new Map(), pardons: new Map() }, []),
+    isLoaded: false,
+  }));
+  readonly outbox: Outbox;
+  /** In the order in which their ratings are written. */
+  readonly staleRatingIds = new Set<string>();
+  private readonly sentences = new Map<string, SentenceRow>();
+  private readonly pardons = new Map<string, Pardon>();
+  private outboxLibraryIds: ReadonlySet<string> = new Set();
+
+  constructor(private readonly database: UserDatabase) {
+    this.outbox = new Outbox(database);
+  }
+
+  async load(): Promise<void> {
+    const { records } = this.database.storage;
+    for (const row of await readParsedCollection(records, SENTENCE_COLLECTION, sentenceSchema)) {
+      this.sentences.set(row.id, toSentenceRow(row));
+    }
+    for (const pardon of await readParsedCollection(records, PARDON_COLLECTION, pardonSchema)) {
+      this.pardons.set(pardon.libraryId, pardon);
+    }
+    for (const { key } of await records.readCollection(RATING_COLLECTION)) {
+      this.staleRatingIds.add(key);
+    }
+    await this.outbox.load();
+    this.publishState();
+  }
+
+  /**
+   * Stores the rows of a pull, which supersede the accepted outbox items. Returns whether the
+   * songs that may play have changed.
+   */
+  mergeServerRows({ sentences, pardons }: Pick<State, 'sentences' | 'pardons'>): boolean {
+    const { writer } = this.database;
+    const acceptedItems = this.outbox.deleteItems(({ status }) => status === 'accepted');
+    if (sentences.length + pardons.length + acceptedItems.length === 0) return false;
+
+    const hasRevocation = sentences.some(
+      ({ id, state }) => state === 'spared' && this.sentences.get(id)?.state !== 'spared',
+    );
+    for (const sentence of sentences) {
+      this.sentences.set(sentence.id, toSentenceRow(sentence));
+      writer.put(SENTENCE_COLLECTION, sentence.id, JSON.stringify(sentence));
+    }
+    for (const pardon of pardons) {
+      if (pardon.isDeleted) {
+        this.pardons.delete(pardon.libraryId);
+        writer.delete(PARDON_COLLECTION, pardon.libraryId);
+      } else {
+        this.pardons.set(pardon.libraryId, pardon);
+        writer.put(PARDON_COLLECTION, pardon.libraryId, JSON.stringify(pardon));
+      }
+    }
+    for (const { change } of acceptedItems) {
+      if (change.type === 'revokeSentence') this.markRatingStale(change.libraryId);
+    }
+    return this.publishState() || hasRevocation;
+  }
+
+  markRatingStale(libraryId: string): void {
+    this.staleRatingIds.add(libraryId);
+    this.database.writer.put(RATING_COLLECTION, libraryId, '');
+  }
+
+  markRatingWritten(libraryId: string): void {
+    this.staleRatingIds.delete(libraryId);
+    this.database.writer.delete(RATING_COLLECTION, libraryId);
+    this.store.setState({ pendingLibraryIds: this.getPendingLibraryIds() });
+  }
+
+  /** Returns whether the set of banished songs has changed. */
+  publishState(): boolean {
+    const previousIds = this.store.getState().banishedLibraryIds;
+    const state = projectSentences(
+      { sentences: this.sentences, pardons: this.pardons },
+      this.outbox.listItems(),
+    );
+    this.outboxLibraryIds = state.pendingLibraryIds;
+    this.store.setState({ ...state, pendingLibraryIds: this.getPendingLibraryIds() });
+    return (
+      previousIds.size !== state.banishedLibraryIds.size ||
+      [...previousIds].some((libraryId) => !state.banishedLibraryIds.has(libraryId))
+    );
+  }
+
+  private getPendingLibraryIds(): Set<string> {
+    return new Set([...this.outboxLibraryIds, ...this.staleRatingIds]);
+  }
+}

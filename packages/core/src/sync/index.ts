@@ -1,0 +1,3 @@
+export * from './live-updates';
+export * from './state-exchange';
+export * from './sync-engine';
