@@ -1,3 +1,4 @@
+export { createAppleSignIn } from './apple-sign-in';
 export { browserDevice } from './browser-device';
 export { downloadSharing } from './download-sharing';
 export { indexedDbStorage } from './indexed-db-storage';

@@ -1,0 +1,3 @@
+export const webViewPlayer = {
+  title: 'Apple Music',
+} as const;

@@ -1,0 +1,123 @@
+import { AppError } from '@regnal/core/errors';
+import type {
+  AppleMusicRequest,
+  AppleMusicResponse,
+  MusicSubscription,
+  QueueItem,
+  RejectedItem,
+} from '@regnal/core/ports';
+import { z } from 'zod';
+
+import type { DeveloperTokenCache } from './developer-token-cache';
+import type { MusicKitEnvironment } from './musickit-environment';
+import type { MusicKitSession } from './musickit-session';
+
+const API_URL = 'https://api.music.apple.com';
+const REQUEST_TIMEOUT_MS = 20_000;
+/** MusicKit JS has no public subscription property. It reads this resource itself. */
+const ACCOUNT_REQUEST: AppleMusicRequest = {
+  method: 'GET',
+  path: '/v1/me/account?meta=subscription',
+};
+
+const accountSchema = z.object({
+  meta: z.object({ subscription: z.object({ active: z.boolean() }) }),
+});
+const songListSchema = z.object({
+  data: z.array(
+    z.object({
+      id: z.string(),
+      attributes: z.object({ playParams: z.object({}).optional() }).optional(),
+    }),
+  ),
+});
+
+function parseBody<T>(schema: z.ZodType<T>, { status, body }: AppleMusicResponse): T {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  const code = status === 403 ? 'music_unauthorized' : 'music_request_failed';
+  throw new AppError(code, `Unexpected Apple Music response with status ${status}`, {
+    cause: result.error,
+  });
+}
+
+/**
+ * Calls the Apple Music API with MusicKit's tokens. It uses `fetch`, because MusicKit's own
+ * `api.music` does not report the status of every response.
+ */
+export class MusicKitApi {
+  constructor(
+    private readonly environment: MusicKitEnvironment,
+    private readonly developerTokens: DeveloperTokenCache,
+    private readonly session: MusicKitSession,
+  ) {}
+
+  async sendRequest(request: AppleMusicRequest): Promise<AppleMusicResponse> {
+    let response = await this.fetchResponse(request, await this.developerTokens.getToken());
+    if (response.status === 401) {
+      response = await this.fetchResponse(request, await this.developerTokens.renewToken());
+    }
+    if (response.status === 403) {
+      // A 403 can concern one resource. For the account, it means that the user token is dead,
+      // and MusicKit asks the listener again only after that token is deleted.
+      if (request === ACCOUNT_REQUEST) await this.session.deleteUserToken();
+      else await this.sendRequest(ACCOUNT_REQUEST);
+    }
+    return response;
+  }
+
+  async getSubscription(): Promise<MusicSubscription> {
+    const { meta } = parseBody(accountSchema, await this.sendRequest(ACCOUNT_REQUEST));
+    // The API serves the cloud library or an error, never a device's partial copy.
+    return { canPlay: meta.subscription.active, isSyncLibraryEnabled: true };
+  }
+
+  /**
+   * Looks up at most 100 `items`. An absent song is `unresolved`, not `unavailable`: every song is
+   * absent if the listener authorized another Apple Account, and that must not empty the reign.
+   */
+  async findRejectedItems(items: readonly QueueItem[]): Promise<RejectedItem[]> {
+    if (items.length === 0) return [];
+    const ids = items.map((item) => encodeURIComponent(item.libraryId)).join(',');
+    const path = `/v1/me/library/songs?ids=${ids}`;
+    const { data } = parseBody(songListSchema, await this.sendRequest({ method: 'GET', path }));
+    const songsById = new Map(data.map((song) => [song.id, song]));
+    return items.flatMap(({ entryId, libraryId }): RejectedItem[] => {
+      const attributes = songsById.get(libraryId)?.attributes;
+      if (!attributes) return [{ entryId, reason: 'unresolved' }];
+      return attributes.playParams ? [] : [{ entryId, reason: 'unavailable' }];
+    });
+  }
+
+  private async fetchResponse(
+    { method, path, body }: AppleMusicRequest,
+    developerToken: string,
+  ): Promise<AppleMusicResponse> {
+    const music = await this.session.getInstance();
+    const timeout = new AbortController();
+    const cancelTimer = this.environment.clock.startTimer(REQUEST_TIMEOUT_MS, () =>
+      timeout.abort(),
+    );
+    try {
+      const response = await this.environment.fetch(API_URL + path, {
+        method,
+        headers: {
+          Authorization: `Bearer ${developerToken}`,
+          'Music-User-Token': music.musicUserToken ?? '',
+          'Content-Type': 'application/json',
+        },
+        body: JSON.stringify(body),
+        signal: timeout.signal,
+      });
+      const text = await response.text();
+      const isJson = text !== '' && response.headers.get('Content-Type')?.includes('json');
+      return { status: response.status, body: isJson ? JSON.parse(text) : null };
+    } catch (error) {
+      throw new AppError('network_unavailable', `A ${method} request to Apple Music failed`, {
+        cause: error,
+      });
+    } finally {
+      cancelTimer();
+    }
+  }
+}
