@@ -68,3 +68,7 @@ class AppleSettings(EnvironmentSettings):
     apple_music_key_id: RequiredText
     apple_music_key_file: FilePath
     apple_root_certificate_file: FilePath
+
+
+class ProxySettings(EnvironmentSettings):
+    trusted_proxies: str = "127.0.0.1,::1"
