@@ -16,6 +16,7 @@ export const colors = {
   dangerScrim: '#1c0503c7',
   success: '#7fd6a4',
   scrim: '#000000a8',
+  deepScrim: '#050505d1',
   shadow: '#00000080',
   /** Translucent fills for content that lies over artwork or a gradient. */
   glass: '#ffffff12',

@@ -1,18 +1,18 @@
 import type { SongDetails } from '@regnal/core';
-import { Artwork, Button, ErrorText, Sheet, Text } from '@regnal/ui';
+import { Artwork, Button, Sheet, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTrackedAction } from '../hooks/use-action';
 import { useClient } from '../hooks/use-client';
-import { getErrorText } from '../i18n/error-text';
 import { formatArtist, formatTitle } from '../i18n/format';
 import {
   closeSentenceConfirmation,
   useSentenceConfirmationStore,
 } from '../stores/sentence-confirmation-store';
 import { showToast } from '../stores/toast-store';
+import { ActionError } from './action-error';
 
 export function SentenceConfirmationSheet() {
   const song = useSentenceConfirmationStore((state) => state.song);
@@ -51,7 +51,7 @@ function SongConfirmation({ song }: { song: SongDetails }) {
       </View>
       <Text color="mutedForeground">{t('confirmation.message')}</Text>
       {isPardoned && <Text color="accent">{t('confirmation.removesPardon')}</Text>}
-      {errorCode && <ErrorText>{getErrorText(errorCode)}</ErrorText>}
+      <ActionError errorCode={errorCode} />
       <View className="mt-1 gap-2.5">
         <Button
           variant="danger"

@@ -8,7 +8,7 @@ import { useServices } from './use-services';
 type Action = () => Promise<unknown>;
 
 /** Returns a function that gives the code of `error`, and logs it if it has no specific code. */
-function useErrorClassifier(): (error: unknown) => AppErrorCode {
+export function useErrorClassifier(): (error: unknown) => AppErrorCode {
   const services = useServices();
   return useCallback(
     (error) => {

@@ -19,6 +19,8 @@ export type RootParamList = {
   LinkEmail: undefined;
 };
 
+export type RouteName = keyof TabParamList | Exclude<keyof RootParamList, 'Tabs'>;
+
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
   RootParamList,
   Name

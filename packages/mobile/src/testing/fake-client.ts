@@ -71,6 +71,7 @@ export function createFakeClient(options: FakeClientOptions = {}) {
       createPairingCode: mockAction({
         code: 'K7WQ4',
         expiresAt: new Date(TEST_NOW + 600_000).toISOString(),
+        expiresInSeconds: 600,
       }),
       deleteDevice: mockAction(),
     },
@@ -176,7 +177,7 @@ export function createFakeApp(session: SessionState) {
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
     clientType: 'phone',
-    clock: { now: () => TEST_NOW },
+    clock: { now: () => TEST_NOW, startTimer: () => () => {} },
     appleSignIn: { requestCredential: mockAction(null) },
     sharing: { shareImage: mockAction(), shareJson: mockAction() },
     openSystemSettings: mockAction(),

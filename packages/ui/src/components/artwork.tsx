@@ -27,9 +27,17 @@ interface ArtworkProps {
   seed: string;
   size: number;
   radius?: number;
+  /** Fades from the previous image. A list row instead clears it, because rows are recycled. */
+  isCrossFading?: boolean;
 }
 
-export function Artwork({ url, seed, size, radius = radii.sm }: ArtworkProps) {
+export function Artwork({
+  url,
+  seed,
+  size,
+  radius = radii.sm,
+  isCrossFading = false,
+}: ArtworkProps) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
 
   return (
@@ -42,7 +50,7 @@ export function Artwork({ url, seed, size, radius = radii.sm }: ArtworkProps) {
         <Image
           source={getArtworkUrl(url, size)}
           accessibilityLabel=""
-          recyclingKey={seed}
+          recyclingKey={isCrossFading ? undefined : seed}
           transition={durations.fade}
           style={StyleSheet.absoluteFill}
           onError={() => setFailedUrl(url)}

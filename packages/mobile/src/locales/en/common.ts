@@ -11,6 +11,10 @@ export const common = {
   songCount_other: '{{count, number}} songs',
   dayCount_one: '{{count, number}} day',
   dayCount_other: '{{count, number}} days',
+  songList: {
+    loading: 'Finding your songs',
+    failed: 'These songs didn’t load',
+  },
   song: {
     untitled: 'Untitled song',
     unknownArtist: 'Unknown artist',

@@ -5,7 +5,7 @@ export const player = {
   restart: 'Restart song',
   seek: 'Song position',
   seekValue: '{{elapsed}} of {{duration}}',
-  openNowPlaying: '{{title}}, {{artist}}. Open Now Playing',
+  openNowPlaying: '{{title}}, {{subtitle}}. Open Now Playing',
   songWithoutDetails: 'Up next',
   detailsUnavailable: 'Song details aren’t available yet',
   createPardon: 'Pardon',

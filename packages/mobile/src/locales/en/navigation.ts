@@ -1,0 +1,36 @@
+export const navigation = {
+  label: 'Main',
+  player: 'Player',
+  documentTitle: '{{page}} · Regnal',
+  routes: {
+    NowPlaying: 'Playing',
+    SentenceList: 'Register',
+    Stats: 'Stats',
+    Settings: 'Settings',
+    RecentlyPlayed: 'Recently played',
+    ShareCard: 'Share',
+    Pairing: 'Pair a Mac',
+    UnplayableSongs: 'Unplayable songs',
+    StoredData: 'Stored data',
+    LinkEmail: 'Link an email',
+  },
+  reignComplete: 'Reign {{number, number}} is complete',
+  sync: {
+    upToDate: 'Up to date',
+    syncing: 'Syncing',
+    offline: 'You’re offline',
+    unreachable: 'Can’t reach Regnal’s server',
+    reignRefused: 'This reign isn’t syncing. {{reason}}',
+    savedLocally: '{{status}} · Everything is saved here',
+    unsentChanges_one: '{{status}} · {{count, number}} change will sync later',
+    unsentChanges_other: '{{status}} · {{count, number}} changes will sync later',
+  },
+  scanConfirmation: {
+    title: 'Did your library shrink?',
+    message:
+      'Apple Music now lists {{found}}, down from {{previous, number}}. If you didn’t remove them, it may still be syncing, and it’s safer to wait.',
+    consequence: 'Updating drops the missing songs from this reign and strikes any that await.',
+    accept: 'Yes, update Regnal',
+    reject: 'Not now',
+  },
+} as const;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, Screen, sizes, StatusView } from '@regnal/ui';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ReignHeader } from '../../components/reign-header';
+import { ServerStateStatus } from '../../components/server-state-status';
+import { useClient } from '../../hooks/use-client';
+
+export function NoReignView() {
+  const { t } = useTranslation('nowPlaying');
+  const hasServerState = useStore(useClient().sync.store, (state) => state.hasServerState);
+
+  return (
+    <Screen hasBottomInset={false}>
+      {hasServerState ? (
+        <StatusView
+          icon="smartphone"
+          headingLevel={1}
+          title={t('noReign.title')}
+          message={t('noReign.message')}
+        />
+      ) : (
+        <ServerStateStatus />
+      )}
+    </Screen>
+  );
+}
+
+export function NoEligibleSongView() {
+  const { t } = useTranslation('nowPlaying');
+  const navigation = useNavigation();
+
+  return (
+    <Screen header={<ReignHeader />} maxWidth={sizes.form} hasBottomInset={false}>
+      <StatusView icon="disc" title={t('noSong.title')} message={t('noSong.message')}>
+        <Button
+          label={t('noSong.openRegister')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'SentenceList' })}
+        />
+      </StatusView>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { artworkPalettes, colors, durations, getArtworkIndex, getArtworkUrl } from '@regnal/ui';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentSong } from '../../hooks/use-current-song';
+
+const SOURCE_SIZE = 48;
+
+/** The current artwork, blurred and darkened enough for muted text to keep its contrast. */
+export function ArtworkBackdrop() {
+  const { url, seed } = useCurrentSong().artwork;
+  const [start, end] =
+    artworkPalettes[getArtworkIndex(seed) % artworkPalettes.length] ?? artworkPalettes[0];
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      {url ? (
+        <Image
+          source={getArtworkUrl(url, SOURCE_SIZE)}
+          accessibilityLabel=""
+          blurRadius={60}
+          transition={durations.crossFade}
+          style={styles.image}
+        />
+      ) : (
+        <LinearGradient colors={[start, end]} style={styles.image} />
+      )}
+      <LinearGradient
+        colors={[colors.scrim, colors.deepScrim, colors.background]}
+        locations={[0, 0.35, 0.7]}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The image overflows its parent, because a browser's blur fades out at the edges.
+  image: { position: 'absolute', top: -120, left: -120, right: -120, bottom: '20%' },
+});

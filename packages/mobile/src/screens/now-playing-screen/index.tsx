@@ -1,0 +1,82 @@
+import { Screen, sizes, Text, useIsWide } from '@regnal/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ReignHeader } from '../../components/reign-header';
+import { useClient } from '../../hooks/use-client';
+import { ArtworkBackdrop } from './artwork-backdrop';
+import { FittedArtwork } from './fitted-artwork';
+import { HelpSheet } from './help-sheet';
+import { PlayerControls } from './player-controls';
+import { PlayerNotice } from './player-notice';
+import { ShortcutLegend } from './shortcut-legend';
+
+const MIN_ARTWORK_SIZE = 140;
+const COMPACT_MAX_WIDTH = 520;
+const WIDE_MAX_WIDTH = 1120;
+
+interface LayoutProps {
+  onOpenHelp(): void;
+}
+
+export function NowPlayingScreen() {
+  const isWide = useIsWide();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const Layout = isWide ? WideLayout : CompactLayout;
+
+  return (
+    <Screen
+      backdrop={<ArtworkBackdrop />}
+      hasBottomInset={false}
+      maxWidth={isWide ? WIDE_MAX_WIDTH : COMPACT_MAX_WIDTH}
+    >
+      <Layout onOpenHelp={() => setIsHelpVisible(true)} />
+      <HelpSheet isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
+    </Screen>
+  );
+}
+
+function CompactLayout({ onOpenHelp }: LayoutProps) {
+  const { t } = useTranslation('nowPlaying');
+  const { clientType } = useClient();
+  const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
+
+  return (
+    <>
+      <ReignHeader />
+      <View className="grow justify-evenly gap-3 pt-4">
+        <FittedArtwork
+          style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
+        />
+        {clientType === 'phone' && (
+          <Text variant="caption" color="mutedForeground" className="text-center">
+            {t('longPressHint')}
+          </Text>
+        )}
+        <PlayerNotice onOpenHelp={onOpenHelp} />
+        <PlayerControls onOpenHelp={onOpenHelp} />
+      </View>
+    </>
+  );
+}
+
+function WideLayout({ onOpenHelp }: LayoutProps) {
+  const { clientType } = useClient();
+
+  return (
+    <>
+      <View className="grow flex-row items-center gap-[6%] px-[3%] py-6">
+        <FittedArtwork style={{ flex: 11, alignSelf: 'stretch' }} />
+        <View className="min-w-72 flex-[10] gap-8">
+          <View className="gap-4">
+            <ReignHeader />
+            <PlayerNotice onOpenHelp={onOpenHelp} />
+          </View>
+          <PlayerControls onOpenHelp={onOpenHelp} />
+        </View>
+      </View>
+      {clientType === 'web' && <ShortcutLegend />}
+    </>
+  );
+}

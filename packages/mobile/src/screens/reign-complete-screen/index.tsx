@@ -1,0 +1,91 @@
+import { getReignDayCount } from '@regnal/core/stats';
+import {
+  Button,
+  durations,
+  Entrance,
+  IconButton,
+  LogoIcon,
+  RaysBackdrop,
+  Screen,
+  sizes,
+  Text,
+  useIsWide,
+} from '@regnal/ui';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ActionError } from '../../components/action-error';
+import { useClient } from '../../hooks/use-client';
+import { ReignStats } from './reign-stats';
+import { useReignComplete } from './use-reign-complete';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+export function ReignCompleteScreen() {
+  const { t } = useTranslation(['reignComplete', 'common']);
+  const reign = useStore(useClient().reign.store, (state) => state.current);
+  const model = useReignComplete();
+  const isWide = useIsWide();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  if (!reign?.endedAt) return null;
+
+  const dayCount = getReignDayCount({ startedAt: reign.startedAt, endedAt: reign.endedAt });
+  const songs = t('common:songCount', { count: reign.position });
+
+  return (
+    <Screen
+      maxWidth={sizes.form}
+      contentClassName="wide:justify-center"
+      backdrop={<RaysBackdrop isRotating centerY="26%" diameter={isWide ? 1200 : 720} />}
+    >
+      {!isWide && (
+        <View className="absolute right-3 top-2 z-10">
+          <IconButton icon="x" label={t('openStats')} onPress={model.openStats} />
+        </View>
+      )}
+      <View className={`grow justify-center gap-2 wide:grow-0 ${isShort ? 'py-5' : 'py-10'}`}>
+        <Entrance offset={48} durationMs={durations.entrance} style={{ alignItems: 'center' }}>
+          <LogoIcon size={isShort ? 76 : 116} />
+        </Entrance>
+        <Text
+          variant="sectionLabel"
+          color="accent"
+          className={`text-center ${isShort ? 'mt-2' : 'mt-5'}`}
+        >
+          {t('overline')}
+        </Text>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isShort ? 'title' : 'display'}
+          color="primary"
+          className="text-center"
+        >
+          {t('title', { number: reign.number })}
+        </Text>
+        <Text color="mutedForeground" className={`text-center ${isShort ? 'mb-2' : 'mb-5'}`}>
+          {dayCount === 0
+            ? t('summaryWithinDay', { songs })
+            : t('summary', { songs, days: t('common:dayCount', { count: dayCount }) })}
+        </Text>
+        <ReignStats reignNumber={reign.number} />
+      </View>
+      <View className="gap-2.5">
+        <ActionError errorCode={model.errorCode} />
+        <Button
+          variant="accent"
+          label={t('beginNextReign')}
+          isLoading={model.isRunning}
+          onPress={model.beginNextReign}
+        />
+        <Button
+          variant="secondary"
+          icon="share"
+          label={t('common:share')}
+          onPress={() => model.openShareCard(reign.number)}
+        />
+      </View>
+    </Screen>
+  );
+}

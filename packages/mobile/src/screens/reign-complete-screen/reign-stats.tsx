@@ -1,0 +1,32 @@
+import { countSongs, getBanishedPercent } from '@regnal/core/stats';
+import { StatGrid } from '@regnal/ui';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useClient } from '../../hooks/use-client';
+import { formatNumber, formatPercent } from '../../i18n/format';
+import { useCountUp } from './use-count-up';
+
+export function ReignStats({ reignNumber }: { reignNumber: number }) {
+  const { t } = useTranslation('reignComplete');
+  const counts = useStore(
+    useClient().sentences.store,
+    useShallow((state) => countSongs(state, reignNumber)),
+  );
+  const percent = getBanishedPercent(counts);
+  const fraction = useCountUp();
+  const scaleValue = (value: number) => Math.round(value * fraction);
+
+  return (
+    <StatGrid
+      variant="glass"
+      columnCount={3}
+      stats={[
+        { label: t('banished'), value: formatNumber(scaleValue(counts.banishedCount)) },
+        { label: t('pardoned'), value: formatNumber(scaleValue(counts.pardonedCount)) },
+        { label: t('banishedPercent'), value: formatPercent(percent && scaleValue(percent)) },
+      ]}
+    />
+  );
+}

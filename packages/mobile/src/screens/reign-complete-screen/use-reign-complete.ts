@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTrackedAction } from '../../hooks/use-action';
+import { useClient } from '../../hooks/use-client';
+import { useHaptics } from '../../hooks/use-haptics';
+import { useRequireUnlock } from '../../hooks/use-require-unlock';
+import { showToast } from '../../stores/toast-store';
+
+export function useReignComplete() {
+  const { t } = useTranslation('reignComplete');
+  const { reign } = useClient();
+  const navigation = useNavigation();
+  const requireUnlock = useRequireUnlock();
+  const playHaptic = useHaptics();
+  const { runAction, isRunning, errorCode } = useTrackedAction();
+
+  useEffect(() => playHaptic('success'), [playHaptic]);
+
+  return {
+    isRunning,
+    errorCode,
+    beginNextReign: () =>
+      requireUnlock('nextReign', () =>
+        runAction(async () => {
+          if (!(await reign.beginNextReign())) showToast(t('noEligibleSongs'));
+        }),
+      ),
+    openShareCard: (reignNumber: number) =>
+      requireUnlock('shareCard', () => navigation.navigate('ShareCard', { reignNumber })),
+    openStats: () => navigation.navigate('Tabs', { screen: 'Stats' }),
+  };
+}
