@@ -1,0 +1,10 @@
+import { sizes } from '@regnal/ui';
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** True when the system text size leaves no room for two columns of text on a phone. */
+export function useHasLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return fontScale >= LARGE_FONT_SCALE && width / fontScale < sizes.form;
+}

@@ -1,0 +1,26 @@
+export const shareCard = {
+  title: 'Share',
+  sourceLabel: 'Card',
+  sentenceList: 'Register',
+  previousReign: 'Previous reign',
+  nextReign: 'Next reign',
+  reveal: {
+    label: 'Reveal song names',
+    off: 'Off keeps every title sealed',
+    on: 'Anyone with the card can read them',
+  },
+  loading: 'Drawing your card',
+  card: {
+    sentenceListTitle: 'The Register',
+    sentenceListSubtitle: 'Banished from my library',
+    finishedSubtitle_one: '{{count, number}} song, exactly once',
+    finishedSubtitle_other: '{{count, number}} songs, each exactly once',
+    runningSubtitle_one: '{{position, number}} of {{count, number}} song, no repeats',
+    runningSubtitle_other: '{{position, number}} of {{count, number}} songs, no repeats',
+    banishedCount: 'Banished',
+    pardonedCount: 'Pardoned',
+    redactedRow: 'Sealed #{{number, number}}',
+    noRows: 'Not one song banished.',
+    omittedCount: 'and {{count, number}} more',
+  },
+} as const;

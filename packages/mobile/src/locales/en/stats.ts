@@ -1,0 +1,32 @@
+export const stats = {
+  title: 'Stats',
+  loading: 'Counting your verdicts',
+  banishedPercent: {
+    label: 'Ruthlessness',
+    noSongs: 'No verdicts yet. Banish or pardon a song to find out.',
+    onlyBanished: 'Every verdict so far was a banishment.',
+    onlyPardoned: 'Every verdict so far was a pardon.',
+    ratio_one: '{{count, number}} of your {{totalCount, number}} verdicts was a banishment.',
+    ratio_other: '{{count, number}} of your {{totalCount, number}} verdicts were banishments.',
+  },
+  daysSinceFirstReign: 'Days in power',
+  currentReign: 'Current reign',
+  banishedCount: 'Banished',
+  pardonedCount: 'Pardoned',
+  progress: {
+    label: 'Progress of Reign {{number, number}}',
+    remaining_one: '{{count, number}} song to go',
+    remaining_other: '{{count, number}} songs to go',
+    complete: 'Every song has played',
+    expectedEnd: 'Ends around {{date}}',
+    expectedEndSoon: 'Ends within a day',
+  },
+  shareReign: 'Share Reign {{number, number}}',
+  pastReigns: {
+    heading: 'Past reigns',
+    empty: 'A reign ends when every song has played once. Each one you finish is recorded here.',
+    underOneDay: 'Under a day',
+    summary: '{{duration}} · {{songs}}',
+    counts: '{{banishedCount, number}} banished · {{pardonedCount, number}} pardoned',
+  },
+} as const;

@@ -1,0 +1,105 @@
+import type { SentenceState } from '@regnal/core';
+import { IconButton, Screen, ScreenHeader, SegmentedControl, StatusView } from '@regnal/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOpenShareCard } from '../../hooks/use-open-share-card';
+import { EmptyState } from './empty-state';
+import { ListNotices } from './list-notices';
+import { SearchBar } from './search-bar';
+import { SentenceDetailsSheet } from './sentence-details-sheet';
+import { SentenceList } from './sentence-list';
+import { useSentenceListScreen } from './use-sentence-list-screen';
+import { WarrantButton } from './warrant-button';
+
+const STATES: readonly SentenceState[] = ['awaiting', 'struck', 'spared'];
+
+export function SentenceListScreen() {
+  const { t } = useTranslation('sentenceList');
+  const openShareCard = useOpenShareCard();
+  const screen = useSentenceListScreen();
+  const { query, selectedState, sentencesByState } = screen;
+  const sentences = sentencesByState[selectedState];
+  const hasRows = sentences.length > 0;
+
+  if (!screen.isLoaded) {
+    return (
+      <Screen header={<ScreenHeader title={t('title')} />} hasBottomInset={false}>
+        <StatusView title={t('loading')} />
+      </Screen>
+    );
+  }
+
+  const titleBar =
+    query === null ? (
+      <ScreenHeader
+        title={t('title')}
+        actions={
+          <>
+            <IconButton
+              icon="search"
+              variant="filled"
+              label={t('search.open')}
+              onPress={() => screen.setQuery('')}
+            />
+            <IconButton
+              icon="share"
+              variant="filled"
+              label={t('share')}
+              onPress={() => openShareCard()}
+            />
+          </>
+        }
+      />
+    ) : (
+      <SearchBar query={query} onChange={screen.setQuery} />
+    );
+
+  return (
+    <Screen
+      isScrollable={!hasRows}
+      hasBottomInset={false}
+      header={
+        <View className="pb-2">
+          {titleBar}
+          <SegmentedControl
+            label={t('tabsLabel')}
+            options={STATES.map((state) => ({
+              value: state,
+              label: t('tab', {
+                state: t(`states.${state}`),
+                count: sentencesByState[state].length,
+              }),
+            }))}
+            value={selectedState}
+            onChange={screen.setSelectedState}
+          />
+        </View>
+      }
+      // A warrant takes every unsent row, so the button is absent while a search hides some.
+      footer={selectedState === 'awaiting' && hasRows && query === null && <WarrantButton />}
+    >
+      {hasRows ? (
+        <SentenceList
+          key={selectedState}
+          sentences={sentences}
+          query={screen.appliedQuery}
+          onSelect={screen.setSelectedSentenceId}
+          onRevoke={screen.revokeSentence}
+        />
+      ) : (
+        <>
+          <ListNotices visibleSentences={sentences} />
+          <EmptyState state={selectedState} hasQuery={screen.appliedQuery !== ''} />
+        </>
+      )}
+      {screen.selectedSentence && (
+        <SentenceDetailsSheet
+          sentence={screen.selectedSentence}
+          onRevoke={screen.revokeSentence}
+          onClose={() => screen.setSelectedSentenceId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

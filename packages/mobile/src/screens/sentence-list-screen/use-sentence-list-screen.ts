@@ -1,0 +1,66 @@
+import type { SentenceRow, SentenceState } from '@regnal/core';
+import { searchSongs } from '@regnal/core/search';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useRunAction } from '../../hooks/use-action';
+import { useClient } from '../../hooks/use-client';
+import { formatTitle } from '../../i18n/format';
+import { showToast } from '../../stores/toast-store';
+import { isDisconnected } from './sync-status';
+
+function groupByState(sentences: readonly SentenceRow[]): Record<SentenceState, SentenceRow[]> {
+  const groups: Record<SentenceState, SentenceRow[]> = { awaiting: [], struck: [], spared: [] };
+  for (const sentence of sentences) groups[sentence.state].push(sentence);
+  return groups;
+}
+
+export function useSentenceListScreen() {
+  const { t } = useTranslation('sentenceList');
+  const client = useClient();
+  const runAction = useRunAction();
+  const isLoaded = useStore(client.sentences.store, (state) => state.isLoaded);
+  const sentences = useStore(client.sentences.store, (state) => state.sentences);
+  const [selectedState, setSelectedState] = useState<SentenceState>('awaiting');
+  const [selectedSentenceId, setSelectedSentenceId] = useState<string | null>(null);
+  /** Null while the search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+
+  const appliedQuery = useDeferredValue(query?.trim() ?? '');
+  const sentencesByState = useMemo(
+    () => groupByState(searchSongs(sentences, appliedQuery)),
+    [sentences, appliedQuery],
+  );
+
+  const revokeSentence = useCallback(
+    (sentence: SentenceRow) => {
+      setSelectedSentenceId(null);
+      void runAction(async () => {
+        await client.sentences.revokeSentence(sentence.id);
+        showToast(
+          isDisconnected(client.sync)
+            ? t('revocation.queued')
+            : t('revocation.requested', { title: formatTitle(sentence) }),
+        );
+      });
+    },
+    [client, runAction, t],
+  );
+
+  return {
+    isLoaded,
+    query,
+    appliedQuery,
+    selectedState,
+    sentencesByState,
+    selectedSentence:
+      selectedSentenceId === null
+        ? undefined
+        : sentences.find(({ id }) => id === selectedSentenceId),
+    setQuery,
+    setSelectedState,
+    setSelectedSentenceId,
+    revokeSentence,
+  };
+}

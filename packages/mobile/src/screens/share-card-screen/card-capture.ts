@@ -1,0 +1,25 @@
+import type { RefObject } from 'react';
+import { PixelRatio, Platform, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+const PIXEL_WIDTH = 1080;
+const PIXEL_HEIGHT = 1350;
+
+export const CARD_ASPECT_RATIO = PIXEL_WIDTH / PIXEL_HEIGHT;
+
+/** Returns the width in points at which a card covers 1080 pixels, so that no capture is scaled. */
+export function getCaptureWidth(): number {
+  return PIXEL_WIDTH / PixelRatio.get();
+}
+
+/** Renders the view of `cardRef` to a 1080 × 1350 PNG, and returns its URI. */
+export function captureCard(cardRef: RefObject<View | null>): Promise<string> {
+  // react-native-view-shot reads `width` and `height` as points on iOS, and as pixels elsewhere.
+  const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+  return captureRef(cardRef, {
+    format: 'png',
+    result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile',
+    width: PIXEL_WIDTH / pixelsPerUnit,
+    height: PIXEL_HEIGHT / pixelsPerUnit,
+  });
+}

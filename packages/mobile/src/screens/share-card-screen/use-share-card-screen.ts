@@ -1,0 +1,62 @@
+import { useRoute } from '@react-navigation/native';
+import { createShareCard, findReignSource } from '@regnal/core/stats';
+import { type RefObject, useState } from 'react';
+import type { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useTrackedAction } from '../../hooks/use-action';
+import { useClient } from '../../hooks/use-client';
+import { useRequireUnlock } from '../../hooks/use-require-unlock';
+import { useServices } from '../../hooks/use-services';
+import { useSongRecords } from '../../hooks/use-song-records';
+import type { RootScreenProps } from '../../navigation/routes';
+import { captureCard } from './card-capture';
+
+export type SourceType = 'reign' | 'sentenceList';
+
+export function useShareCardScreen(captureViewRef: RefObject<View | null>) {
+  const requestedNumber = useRoute<RootScreenProps<'ShareCard'>['route']>().params?.reignNumber;
+  const { sharing } = useServices();
+  const reigns = useStore(useClient().reign.store);
+  const records = useSongRecords();
+  const requireUnlock = useRequireUnlock();
+  const { runAction, isRunning, errorCode } = useTrackedAction();
+  const [isRedacted, setIsRedacted] = useState(true);
+  const [selectedNumber, setSelectedNumber] = useState(requestedNumber);
+  const [sourceType, setSourceType] = useState<SourceType>(
+    requestedNumber === undefined ? 'sentenceList' : 'reign',
+  );
+
+  const reignNumbers = [...reigns.pastReigns, ...(reigns.current ? [reigns.current] : [])].map(
+    (reign) => reign.number,
+  );
+  // A URL can name a reign that this account does not have.
+  const reignNumber =
+    reignNumbers.find((number) => number === selectedNumber) ?? reignNumbers.at(-1);
+  const reignSource =
+    sourceType === 'reign' && reignNumber !== undefined
+      ? findReignSource(reigns, reignNumber)
+      : null;
+  const card = createShareCard(reignSource ?? { type: 'sentenceList' }, records, { isRedacted });
+
+  function shareCard() {
+    requireUnlock('shareCard', () =>
+      runAction(async () => sharing.shareImage(await captureCard(captureViewRef), card.fileName)),
+    );
+  }
+
+  return {
+    card,
+    isLoaded: records.isLoaded,
+    isRedacted,
+    isSharing: isRunning,
+    errorCode,
+    reignNumber,
+    reignNumbers,
+    sourceType,
+    setIsRedacted,
+    setReignNumber: setSelectedNumber,
+    setSourceType,
+    shareCard,
+  };
+}

@@ -1,0 +1,27 @@
+import { countSongs, getDaysSinceFirstReign } from '@regnal/core/stats';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useClient } from '../../hooks/use-client';
+import { useNow } from '../../hooks/use-now';
+import { useSongRecords } from '../../hooks/use-song-records';
+
+export function useStatsScreen() {
+  const { account, reign } = useClient();
+  const now = useNow();
+  const records = useSongRecords();
+  const currentReign = useStore(reign.store, (state) => state.current);
+  const pastReigns = useStore(reign.store, (state) => state.pastReigns);
+  const storedStartedAt = useStore(account.store, (state) => state.account.firstReignStartedAt);
+  // The account has no date until the first reign reaches the server.
+  const firstReignStartedAt = storedStartedAt ?? (pastReigns[0] ?? currentReign)?.startedAt ?? null;
+
+  return {
+    now,
+    records,
+    currentReign,
+    counts: useMemo(() => countSongs(records), [records]),
+    pastReigns: useMemo(() => [...pastReigns].reverse(), [pastReigns]),
+    daysSinceFirstReign: getDaysSinceFirstReign(firstReignStartedAt, now),
+  };
+}
