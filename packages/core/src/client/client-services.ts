@@ -152,6 +152,7 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     records: storage.records,
     clock,
     sentenceStore: repository.store,
+    isOnline: () => sync.store.getState().status !== 'offline',
     recordObservations,
     logError,
   });

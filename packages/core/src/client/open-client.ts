@@ -8,8 +8,14 @@ import { ClientLifecycle } from './client-lifecycle';
 import { createClientServices, type ClientServices } from './client-services';
 import type { RegnalClient } from './types';
 
-/** Background work that fails with one of these runs again on reconnection or foreground. */
-const EXPECTED_ERROR_CODES: AppErrorCode[] = ['network_unavailable', 'music_unauthorized'];
+/** Screens show these conditions, and the work runs again on reconnection or foreground. */
+const EXPECTED_ERROR_CODES: AppErrorCode[] = [
+  'network_unavailable',
+  'unauthorized',
+  'music_unauthorized',
+  'subscription_required',
+  'library_incomplete',
+];
 
 export interface ClientHandle {
   client: RegnalClient;
@@ -46,7 +52,7 @@ export async function openClient(
 
   function logError(error: unknown): void {
     const code = getErrorCode(error);
-    if (signal.aborted || EXPECTED_ERROR_CODES.includes(code) || code === 'unauthorized') return;
+    if (signal.aborted || EXPECTED_ERROR_CODES.includes(code)) return;
     if (error instanceof AppError && code.startsWith('storage_')) onStorageFailure(error);
     else ports.logError(error);
   }
