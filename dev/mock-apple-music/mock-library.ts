@@ -43,6 +43,17 @@ export interface RequestCounts extends Partial<Record<Operation, number>> {
   rateLimited: number;
 }
 
+export interface SongFilter {
+  /** Matches the title, artist or album, in any case. */
+  query?: string;
+  libraryIds?: string[];
+  limit?: number;
+}
+
+function containsText(song: MockSong, lowercaseText: string): boolean {
+  return `${song.title}\n${song.artist}\n${song.album}`.toLowerCase().includes(lowercaseText);
+}
+
 function convertToTrack(song: MockSong): MockTrack {
   const { libraryId, catalogId, isPlayable, artworkSeed, ...track } = song;
   return track;
@@ -91,13 +102,11 @@ export class MockLibrary {
     return this.songs.size;
   }
 
-  /** Lists songs by title. `query` matches the title, artist or album, in any case. */
-  listSongs({ query = '', limit }: { query?: string; limit?: number } = {}): MockSong[] {
+  /** Lists songs by title, or in the order of `libraryIds`. */
+  listSongs({ query = '', libraryIds, limit }: SongFilter = {}): MockSong[] {
     const text = query.trim().toLowerCase();
-    return this.songs
-      .listSongs('title')
-      .filter((song) => `${song.title}\n${song.artist}\n${song.album}`.toLowerCase().includes(text))
-      .slice(0, limit);
+    const songs = libraryIds ? this.getSongs(libraryIds) : this.songs.listSongs('title');
+    return (text === '' ? songs : songs.filter((song) => containsText(song, text))).slice(0, limit);
   }
 
   /** Omits unknown IDs. */

@@ -27,7 +27,7 @@ const LOCATIONS = splitList(`on the Ferry, in the Kitchen, at the Station, over 
   across the Bay, in the Hallway, of the North, at Noon, in São Paulo, on Ice, by the Window`);
 
 const PHRASES = splitList(`Waiting for, Dancing with, Goodbye to, Tell Me About, Nothing but,
-  Song for, Dreaming of, Don't Mention, All This, Chasing, No More, Here Comes the, After the,
+  Song for, Dreaming of, Don't Mention, So Much for, Chasing, No More, Here Comes the, After the,
   I Remember, Running on, Bring Back the, A Brief History of, We Were Only`);
 
 const VERSIONS = splitList('Live, Acoustic, Demo, Remastered, Radio Edit, Reprise, Night Version');

@@ -20,6 +20,11 @@ const CONTROL_PAGE_FILES = new Map([
   ['/page.js', { name: 'page.js', type: 'text/javascript' }],
 ]);
 
+export interface PageLink {
+  label: string;
+  url: string;
+}
+
 export interface MockServerOptions {
   /** Default: 127.0.0.1. */
   host?: string;
@@ -27,6 +32,8 @@ export interface MockServerOptions {
   port?: number;
   /** The library of `DEFAULT_USER_TOKEN`. */
   defaultLibrary?: LibraryOptions;
+  /** Other development pages, for the control page to link to. */
+  links?: PageLink[];
 }
 
 export interface MockServer {
@@ -75,6 +82,7 @@ async function serveWebApi(
 
 async function serveRequest(
   mock: MockAppleMusic,
+  links: PageLink[],
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
@@ -99,6 +107,8 @@ async function serveRequest(
   } else if (artworkSeed) {
     response.writeHead(200, { 'Content-Type': 'image/svg+xml', 'Cache-Control': 'max-age=86400' });
     response.end(drawArtwork(Number(artworkSeed), Number(artworkSize)));
+  } else if (pathname === '/links') {
+    sendJson(response, 200, links);
   } else if (pageFile) {
     const content = await readFile(path.join(__dirname, 'control-page', pageFile.name));
     response.writeHead(200, { 'Content-Type': `${pageFile.type}; charset=utf-8` });
@@ -112,13 +122,14 @@ export async function startMockServer({
   host = '127.0.0.1',
   port = 0,
   defaultLibrary,
+  links = [],
 }: MockServerOptions = {}): Promise<MockServer> {
   const mock = new MockAppleMusic();
   mock.createLibrary(defaultLibrary);
 
   const server = createServer((request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
-    serveRequest(mock, request, response).catch((error: Error) => {
+    serveRequest(mock, links, request, response).catch((error: Error) => {
       const code = error instanceof MockError ? error.code : 'invalidRequest';
       sendJson(response, code === 'notFound' ? 404 : 400, { code, message: error.message });
     });

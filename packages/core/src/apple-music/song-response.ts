@@ -1,16 +1,24 @@
 import { z } from 'zod';
 
-import { type LibrarySong, MAX_TEXT_LENGTH } from '../songs';
+import type { LibrarySong } from '../songs';
 import { sanitizeText } from './sanitize-text';
 
 const LIBRARY_ID_PATTERN = /^[\w.-]{1,64}$/;
 const ARTWORK_URL_PATTERN = /^https?:\/\/\S+$/;
 
 // Any attribute can be absent. One song with an odd value must not fail a whole import.
-const textSchema = z.string().transform(sanitizeText).catch('');
-const countSchema = z.number().transform(Math.round).pipe(z.int32().nonnegative()).catch(0);
+const textSchema = z.string().default('').transform(sanitizeText).catch('');
+const countSchema = z
+  .number()
+  .default(0)
+  .transform(Math.round)
+  .pipe(z.int32().nonnegative())
+  .catch(0);
 const artworkSchema = z.object({
-  url: z.string().max(MAX_TEXT_LENGTH).regex(ARTWORK_URL_PATTERN),
+  url: z
+    .string()
+    .regex(ARTWORK_URL_PATTERN)
+    .refine((url) => url === sanitizeText(url)),
 });
 
 const resourceSchema = z.object({
@@ -26,7 +34,7 @@ const resourceSchema = z.object({
       artwork: artworkSchema.optional().catch(undefined),
       playParams: z.object({ catalogId: z.string().optional().catch(undefined) }).nullish(),
     })
-    .prefault({} as never),
+    .prefault({}),
 });
 
 function convertToLibrarySong({ id, attributes }: z.infer<typeof resourceSchema>): LibrarySong {

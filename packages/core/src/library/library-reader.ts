@@ -36,7 +36,9 @@ export class LibraryReader {
       const { playableIds, unplayableIds } = await this.copy.listSeenIds();
       const seenCount = playableIds.length + unplayableIds.length;
       if (seenCount === marker.totalCount) return { marker, playableIds };
-      await this.startScan(marker);
+      // Songs that a pass missed add to those already seen. A surplus needs a new scan.
+      if (seenCount > marker.totalCount) await this.startScan(marker);
+      else await this.copy.updateRecord({ checkpoint: { marker, nextOffset: 0 } });
     }
     throw new AppError('library_incomplete', `No complete listing in ${MAX_PASS_COUNT} passes.`);
   }

@@ -21,6 +21,8 @@ export interface PlaylistReconcilerOptions {
   sentenceStore: StoreApi<SentenceStoreState>;
   recordObservations: (observations: ObservedSentence[]) => Promise<void>;
   logError: (error: unknown) => void;
+  /** While it returns false nothing is sent, so a lost connection does not count as a failure. */
+  isOnline?: () => boolean;
 }
 
 function isPlaylistOutdated(row: SentenceRow): boolean {
@@ -75,7 +77,7 @@ export class PlaylistReconciler {
 
   /** Sends every outstanding write now, without waiting for the backoff. Never rejects. */
   reconcile(): Promise<void> {
-    for (const queue of this.queues.values()) queue.allowRetries();
+    this.allowRetries();
     return this.scheduleUpdate();
   }
 
@@ -92,10 +94,15 @@ export class PlaylistReconciler {
     return isLoaded && this.unsubscribe !== null && !this.isStopped;
   }
 
+  private allowRetries(): void {
+    for (const queue of this.queues.values()) queue.allowRetries();
+  }
+
   private async scheduleUpdate(): Promise<void> {
     if (!this.isActive) return;
     this.publishStatuses();
-    if (this.queues.size > 0) await this.task.run();
+    const { playlists, isOnline } = this.options;
+    if (playlists && (isOnline?.() ?? true)) await this.task.run();
   }
 
   private async updatePlaylists(): Promise<void> {
@@ -112,8 +119,12 @@ export class PlaylistReconciler {
     if (!this.isActive) return;
 
     this.publishStatuses();
-    if (hasFailed) this.retryTimer.recordFailure();
-    else if (this.store.getState().writeStatuses.size === 0) this.retryTimer.reset();
+    if (hasFailed) {
+      this.retryTimer.recordFailure();
+    } else if (this.store.getState().writeStatuses.size === 0) {
+      this.retryTimer.reset();
+      this.allowRetries();
+    }
   }
 
   /** An expected failure shows as the song's status. */
