@@ -1,9 +1,15 @@
 import './i18n';
 
 import { createRegnalApp } from '@regnal/core';
-import { colors, UiProvider, useAppFonts } from '@regnal/ui';
+import {
+  type ArtworkFinder,
+  ArtworkFinderContext,
+  colors,
+  UiProvider,
+  useAppFonts,
+} from '@regnal/ui';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from './components/toast-host';
@@ -16,13 +22,24 @@ export function App({ services }: { services: AppServices }) {
   const context = useMemo(() => ({ services, app: createRegnalApp(services) }), [services]);
   const areFontsReady = useAppFonts();
   const { PlayerHost } = services;
+  const findArtwork = useCallback<ArtworkFinder>(
+    async (libraryId, pixelSize) => {
+      const uri = await services
+        .findDeviceArtworkUri?.(libraryId, pixelSize)
+        .catch(services.logError);
+      return uri ?? null;
+    },
+    [services],
+  );
 
   return (
     <AppContext value={context}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
         <UiProvider>
           <StatusBar style="light" />
-          <SessionRoot areFontsReady={areFontsReady} />
+          <ArtworkFinderContext value={findArtwork}>
+            <SessionRoot areFontsReady={areFontsReady} />
+          </ArtworkFinderContext>
           <ToastHost />
           {PlayerHost && <PlayerHost />}
         </UiProvider>

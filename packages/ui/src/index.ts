@@ -23,6 +23,7 @@ export * from './components/status-view';
 export * from './components/switch';
 export * from './components/text-field';
 export * from './components/text';
+export * from './components/use-artwork-source';
 export * from './theme/ui-provider';
 export * from './theme/use-app-fonts';
 export * from './theme/use-is-wide';

@@ -1,6 +1,8 @@
-import type { SongDetails } from '@regnal/core';
+import { PLAYLIST_NAMES, type SongDetails } from '@regnal/core';
+import { useTranslation } from 'react-i18next';
 
 import { openSentenceConfirmation } from '../stores/sentence-confirmation-store';
+import { showToast } from '../stores/toast-store';
 import { useRunAction } from './use-action';
 import { useClient } from './use-client';
 import { useRequireUnlock } from './use-require-unlock';
@@ -12,19 +14,22 @@ interface SongActions {
 }
 
 export function useSongActions(): SongActions {
+  const { t } = useTranslation('player');
   const { sentences } = useClient();
   const requireUnlock = useRequireUnlock();
   const runAction = useRunAction();
 
+  async function togglePardon(song: SongDetails): Promise<void> {
+    const { pardons } = sentences.store.getState();
+    if (pardons.has(song.libraryId)) return sentences.deletePardon(song.libraryId);
+
+    const isFirstPardon = pardons.size === 0;
+    await sentences.createPardon(song);
+    if (isFirstPardon) showToast(t('firstPardon', { playlist: PLAYLIST_NAMES.pardoned }));
+  }
+
   return {
     requestSentence: (song) => requireUnlock('sentence', () => openSentenceConfirmation(song)),
-    togglePardon: (song) =>
-      requireUnlock('pardon', () =>
-        runAction(() =>
-          sentences.store.getState().pardons.has(song.libraryId)
-            ? sentences.deletePardon(song.libraryId)
-            : sentences.createPardon(song),
-        ),
-      ),
+    togglePardon: (song) => requireUnlock('pardon', () => runAction(() => togglePardon(song))),
   };
 }

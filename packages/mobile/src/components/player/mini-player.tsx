@@ -85,7 +85,7 @@ function WidePlayer({ onOpen }: MiniPlayerProps) {
 
 function ReignCompleteLink({ onOpen }: MiniPlayerProps) {
   const { t } = useTranslation('navigation');
-  const number = useStore(useClient().reign.store, (state) => state.current?.number);
+  const number = useStore(useClient().reign.store, (state) => state.current?.number ?? 1);
   const label = t('reignComplete', { number });
 
   return (

@@ -1,4 +1,4 @@
-import { artworkPalettes, colors, durations, getArtworkIndex, getArtworkUrl } from '@regnal/ui';
+import { artworkPalettes, colors, durations, getArtworkIndex, useArtworkSource } from '@regnal/ui';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +9,17 @@ const SOURCE_SIZE = 48;
 
 /** The current artwork, blurred and darkened enough for muted text to keep its contrast. */
 export function ArtworkBackdrop() {
-  const { url, seed } = useCurrentSong().artwork;
+  const { artwork } = useCurrentSong();
+  const { uri, handleError } = useArtworkSource(artwork, SOURCE_SIZE);
   const [start, end] =
-    artworkPalettes[getArtworkIndex(seed) % artworkPalettes.length] ?? artworkPalettes[0];
+    artworkPalettes[getArtworkIndex(artwork.seed) % artworkPalettes.length] ?? artworkPalettes[0];
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      {url ? (
+      {uri ? (
         <Image
-          source={getArtworkUrl(url, SOURCE_SIZE)}
+          source={uri}
+          onError={handleError}
           accessibilityLabel=""
           blurRadius={60}
           transition={durations.crossFade}

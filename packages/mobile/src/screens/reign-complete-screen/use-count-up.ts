@@ -7,12 +7,14 @@ const STEP_MS = 40;
 /** Returns a fraction that eases from 0 to 1 after mounting. With reduced motion it is 1. */
 export function useCountUp(): number {
   const [stepIndex, setStepIndex] = useState(useReducedMotion() ? STEP_COUNT : 0);
+  const isFinished = stepIndex === STEP_COUNT;
 
   useEffect(() => {
-    if (stepIndex === STEP_COUNT) return;
-    const timer = setTimeout(() => setStepIndex(stepIndex + 1), STEP_MS);
-    return () => clearTimeout(timer);
-  }, [stepIndex]);
+    if (isFinished) return;
+    const advance = () => setStepIndex((index) => Math.min(index + 1, STEP_COUNT));
+    const timer = setInterval(advance, STEP_MS);
+    return () => clearInterval(timer);
+  }, [isFinished]);
 
   return 1 - (1 - stepIndex / STEP_COUNT) ** 3;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useTrackedAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 import { useHaptics } from '../../hooks/use-haptics';
+import { useOpenShareCard } from '../../hooks/use-open-share-card';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
 import { showToast } from '../../stores/toast-store';
 
@@ -13,6 +14,7 @@ export function useReignComplete() {
   const { reign } = useClient();
   const navigation = useNavigation();
   const requireUnlock = useRequireUnlock();
+  const openShareCard = useOpenShareCard();
   const playHaptic = useHaptics();
   const { runAction, isRunning, errorCode } = useTrackedAction();
 
@@ -27,8 +29,7 @@ export function useReignComplete() {
           if (!(await reign.beginNextReign())) showToast(t('noEligibleSongs'));
         }),
       ),
-    openShareCard: (reignNumber: number) =>
-      requireUnlock('shareCard', () => navigation.navigate('ShareCard', { reignNumber })),
+    openShareCard,
     openStats: () => navigation.navigate('Tabs', { screen: 'Stats' }),
   };
 }
