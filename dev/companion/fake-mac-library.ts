@@ -1,0 +1,34 @@
+import { MacLibraryError, type MacLibraryPort, type MacTrack } from '@regnal/core/warrants';
+
+import { type LibraryControl, MockError, type MockTrack } from '../mock-apple-music';
+
+function convertTrack({ dateAdded, cloudStatus, ...track }: MockTrack): MacTrack {
+  return {
+    ...track,
+    addedAt: dateAdded,
+    source: cloudStatus === 'uploaded' ? 'upload' : 'catalog',
+  };
+}
+
+function rethrowError(cause: unknown): never {
+  const isDenied = cause instanceof MockError && cause.code === 'automationDenied';
+  const code = isDenied ? 'automation_denied' : 'music_unavailable';
+  throw new MacLibraryError(code, String(cause), { cause });
+}
+
+/** Music.app's view of a mock library. Its `musicAppFault` setting selects a failure. */
+export function createFakeMacLibrary(control: LibraryControl): MacLibraryPort {
+  return {
+    async listTracks() {
+      const tracks = await control.listTracks().catch(rethrowError);
+      return tracks.map(convertTrack);
+    },
+    async readTrack(persistentId) {
+      const track = await control.getTrack(persistentId).catch(rethrowError);
+      return track && convertTrack(track);
+    },
+    async deleteTrack(persistentId) {
+      await control.deleteTrack(persistentId).catch(rethrowError);
+    },
+  };
+}

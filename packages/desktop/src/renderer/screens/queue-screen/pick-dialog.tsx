@@ -1,0 +1,149 @@
+import {
+  listSelections,
+  type MacTrack,
+  type QueueRow,
+  type TrackMatch,
+} from '@regnal/core/warrants';
+import type { SongIdentity } from '@regnal/core/songs';
+import { Button, Pressable, Text } from '@regnal/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Dialog } from '../../components/dialog';
+import { useBridge } from '../../hooks/use-bridge';
+import { joinDetails, useSongText } from '../../hooks/use-song-text';
+
+function OptionText({ title, details }: { title: string; details: string[] }) {
+  return (
+    <View className="shrink grow">
+      <Text variant="bodyMedium" numberOfLines={2} className="text-left">
+        {title}
+      </Text>
+      {details.map((detail) => (
+        <Text key={detail} variant="caption" color="mutedForeground" numberOfLines={2}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface OptionProps {
+  title: string;
+  details: string[];
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onSelect(): void;
+}
+
+function Option({ title, details, isSelected, isDisabled = false, onSelect }: OptionProps) {
+  return (
+    <Pressable
+      role="radio"
+      label={[title, ...details].join(', ')}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      className={`flex-row items-center gap-3 rounded-md border bg-overlay px-3.5 py-2.5 ${isSelected ? 'border-accent' : 'border-selected'} ${isDisabled ? 'opacity-60' : ''}`}
+      onPress={onSelect}
+    >
+      <View
+        className={`size-5 rounded-full ${isSelected ? 'border-[6px] border-accent' : 'border border-muted-foreground'}`}
+      />
+      <OptionText title={title} details={details} />
+    </Pressable>
+  );
+}
+
+interface PickDialogProps {
+  row: QueueRow;
+  match: Extract<TrackMatch, { type: 'ambiguous' }>;
+  reservedTrackIds: Set<string>;
+  onClose(): void;
+}
+
+export function PickDialog({ row, match, reservedTrackIds, onClose }: PickDialogProps) {
+  const { t } = useTranslation('companion', { keyPrefix: 'pick' });
+  const { getTitle, getDetails } = useSongText();
+  const bridge = useBridge();
+  const { sentence } = row;
+  // Undefined: nothing is selected. Null: the song is already gone.
+  const [persistentId, setPersistentId] = useState(listSelections([row])[0]?.persistentId);
+
+  function describeSong(song: SongIdentity): string {
+    const { trackNumber, discNumber } = song;
+    return joinDetails([
+      getDetails(song),
+      discNumber > 1 && t('discNumber', { discNumber }),
+      trackNumber > 0 && t('trackNumber', { trackNumber }),
+    ]);
+  }
+
+  function describeOrigin(track: MacTrack): string {
+    if (reservedTrackIds.has(track.persistentId)) return t('reserved');
+    return joinDetails([
+      t(`sources.${track.source}`),
+      track.addedAt !== null && t('addedOn', { date: new Date(track.addedAt) }),
+    ]);
+  }
+
+  function clearPick() {
+    onClose();
+    void bridge.clearPick(sentence.id);
+  }
+
+  function savePick() {
+    if (persistentId === undefined) return;
+    onClose();
+    void bridge.pickTrack({ sentenceId: sentence.id, persistentId });
+  }
+
+  return (
+    <Dialog
+      title={t('title')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="secondary" size="small" label={t('later')} onPress={clearPick} />
+          <Button
+            size="small"
+            label={t('confirm')}
+            isDisabled={persistentId === undefined}
+            onPress={savePick}
+          />
+        </>
+      }
+    >
+      <View className="border-l-2 border-danger pl-3">
+        <OptionText
+          title={getTitle(sentence)}
+          details={[
+            describeSong(sentence),
+            t('banishedOn', { date: new Date(sentence.sentencedAt) }),
+          ]}
+        />
+      </View>
+      <Text variant="small" color="mutedForeground">
+        {t(`reasons.${match.reason}`)}
+      </Text>
+      <View role="radiogroup" aria-label={t('title')} className="gap-2">
+        {match.candidates.map((track) => (
+          <Option
+            key={track.persistentId}
+            title={getTitle(track)}
+            details={[describeSong(track), describeOrigin(track)]}
+            isSelected={persistentId === track.persistentId}
+            isDisabled={reservedTrackIds.has(track.persistentId)}
+            onSelect={() => setPersistentId(track.persistentId)}
+          />
+        ))}
+        <Option
+          title={t('absent')}
+          details={[t('absentDetail')]}
+          isSelected={persistentId === null}
+          onSelect={() => setPersistentId(null)}
+        />
+      </View>
+    </Dialog>
+  );
+}
