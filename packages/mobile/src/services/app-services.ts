@@ -33,6 +33,8 @@ export interface AppServices extends PlatformPorts {
   AppleSignInButton: ComponentType<{ onPress(): void }> | null;
   /** Android's WebView player, mounted at the root. It shows itself only to authorize. */
   PlayerHost: ComponentType | null;
+  /** iOS only: a file with the device's own artwork, for when a song's `artworkUrl` fails to load. */
+  findDeviceArtworkUri?(libraryId: string, pixelSize: number): Promise<string | null>;
   tabLock: TabLockPort | null;
   subscribeToMediaKeys: ((handlers: MediaKeyHandlers) => Unsubscribe) | null;
   /** The public address of the web client. It also offers the Mac companion, at `/mac`. */
