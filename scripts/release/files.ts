@@ -1,0 +1,8 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+export function listFiles(directory: string, extension: string): string[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((fileName) => fileName.endsWith(extension))
+    .map((fileName) => path.join(directory, fileName));
+}
