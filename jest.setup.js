@@ -10,4 +10,5 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();

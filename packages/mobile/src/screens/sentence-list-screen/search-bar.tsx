@@ -13,7 +13,7 @@ export function SearchBar({ query, onChange }: SearchBarProps) {
   const { t } = useTranslation('sentenceList', { keyPrefix: 'search' });
 
   return (
-    <View role="search" className="flex-row items-center gap-2 pb-3 pt-2 wide:pt-9">
+    <View className="flex-row items-center gap-2 pb-3 pt-2 wide:pt-9">
       <View className="flex-1">
         <TextField
           autoFocus

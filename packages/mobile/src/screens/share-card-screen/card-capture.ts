@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { PixelRatio, Platform, type View } from 'react-native';
+import { PixelRatio, Platform, type ViewInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 const PIXEL_WIDTH = 1080;
@@ -13,7 +13,7 @@ export function getCaptureWidth(): number {
 }
 
 /** Renders the view of `cardRef` to a 1080 × 1350 PNG, and returns its URI. */
-export function captureCard(cardRef: RefObject<View | null>): Promise<string> {
+export function captureCard(cardRef: RefObject<ViewInstance | null>): Promise<string> {
   // react-native-view-shot reads `width` and `height` as points on iOS, and as pixels elsewhere.
   const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
   return captureRef(cardRef, {

@@ -1,7 +1,6 @@
 import {
   Button,
   Card,
-  ErrorText,
   Screen,
   SegmentedControl,
   sizes,
@@ -11,10 +10,10 @@ import {
 } from '@regnal/ui';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewInstance } from 'react-native';
 
+import { ActionError } from '../../components/action-error';
 import { BackHeader } from '../../components/back-header';
-import { getErrorText } from '../../i18n/error-text';
 import { getCaptureWidth } from './card-capture';
 import { ReignStepper } from './reign-stepper';
 import { ShareCardView } from './share-card-view';
@@ -22,7 +21,7 @@ import { useShareCardScreen } from './use-share-card-screen';
 
 export function ShareCardScreen() {
   const { t } = useTranslation(['shareCard', 'common']);
-  const captureViewRef = useRef<View>(null);
+  const captureViewRef = useRef<ViewInstance>(null);
   const screen = useShareCardScreen(captureViewRef);
   const { card, reignNumber } = screen;
   const previewWidth = Math.min(useWindowDimensions().width, sizes.form) - 2 * sizes.gutter;
@@ -48,7 +47,7 @@ export function ShareCardScreen() {
         contentClassName="gap-4"
         footer={
           <>
-            {screen.errorCode && <ErrorText>{getErrorText(screen.errorCode)}</ErrorText>}
+            <ActionError errorCode={screen.errorCode} />
             <Button
               icon="share"
               label={t('common:share')}

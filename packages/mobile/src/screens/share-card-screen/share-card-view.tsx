@@ -2,7 +2,7 @@ import type { ShareCard, ShareCardRow, ShareCardSource } from '@regnal/core/stat
 import { colors, Icon, LogoIcon, RaysBackdrop, Text, type TextProps, Wordmark } from '@regnal/ui';
 import { createContext, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 
 import { i18n } from '../../i18n';
 import { formatArtist, formatNumber, formatTitle } from '../../i18n/format';
@@ -16,7 +16,7 @@ const ScaleContext = createContext(1);
 interface ShareCardViewProps {
   card: ShareCard;
   width: number;
-  ref?: Ref<View>;
+  ref?: Ref<ViewInstance>;
 }
 
 /** Has the same proportions at any `width` and any system text size. */

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { createShareCard, findReignSource } from '@regnal/core/stats';
 import { type RefObject, useState } from 'react';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTrackedAction } from '../../hooks/use-action';
@@ -14,7 +14,7 @@ import { captureCard } from './card-capture';
 
 export type SourceType = 'reign' | 'sentenceList';
 
-export function useShareCardScreen(captureViewRef: RefObject<View | null>) {
+export function useShareCardScreen(captureViewRef: RefObject<ViewInstance | null>) {
   const requestedNumber = useRoute<RootScreenProps<'ShareCard'>['route']>().params?.reignNumber;
   const { sharing } = useServices();
   const reigns = useStore(useClient().reign.store);
