@@ -66,6 +66,10 @@ export class MockMusicKit implements MusicKitGlobal {
     this.instance = new MockMusicKitInstance(this, developerToken);
     return this.instance;
   }
+
+  saveUserToken(userToken: string): void {
+    this.options.storage.setItem(USER_TOKEN_KEY, userToken);
+  }
 }
 
 export class MockMusicKitInstance implements MusicKitInstance {
@@ -107,9 +111,8 @@ export class MockMusicKitInstance implements MusicKitInstance {
   }
 
   async authorize(): Promise<string | undefined> {
-    const { requestUserToken, storage } = this.musicKit.options;
-    const userToken = this.musicUserToken ?? (await requestUserToken());
-    if (userToken) storage.setItem(USER_TOKEN_KEY, userToken);
+    const userToken = this.musicUserToken ?? (await this.musicKit.options.requestUserToken());
+    if (userToken) this.musicKit.saveUserToken(userToken);
     return userToken;
   }
 
