@@ -42,7 +42,7 @@ export function startCompanion({ apiUrl, musicUrl, libraryName }: CompanionOptio
     await control.updateSettings({ musicAppFault: 'none' });
   });
 
-  document.title = 'Regnal Companion';
+  document.title = 'Regnal for Mac';
   registerRootComponent(() => <CompanionApp bridge={bridge} />);
   void companion.loadQueue();
 }

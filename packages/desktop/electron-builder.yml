@@ -1,13 +1,13 @@
 appId: app.regnal.companion
-productName: Regnal Companion
-artifactName: Regnal-Companion-${version}.${ext}
+productName: Regnal
+artifactName: Regnal-${version}.${ext}
 directories:
   output: dist/release
   buildResources: resources
 # `main` in package.json is the renderer's entry point, which Expo reads.
 extraMetadata:
   name: regnal-companion
-  productName: Regnal Companion
+  productName: Regnal
   main: dist/main.js
 files:
   - dist/main.js

@@ -6,7 +6,7 @@
       http-equiv="Content-Security-Policy"
       content="default-src 'none'; script-src 'self'; style-src 'self' 'unsafe-inline'; font-src 'self'; img-src 'self' data:"
     />
-    <title>Regnal Companion</title>
+    <title>Regnal</title>
     <style>
       html,
       body,

@@ -150,6 +150,15 @@ describe('loading the queue', () => {
     expect(companion.store.getState().errorCode).toBe('library_not_synced');
   });
 
+  test('lists the rows that need a pick first', async () => {
+    const harness = createHarness();
+    const uncheckedId = harness.addSentence(harness.songs[1], { hasDuplicate: null });
+
+    const companion = await harness.pairCompanion();
+
+    expect(companion.store.getState().rows[0].sentence.id).toBe(uncheckedId);
+  });
+
   test('does not launch Music for an empty queue', async () => {
     const harness = new CompanionHarness([SONG]);
     const listTracks = jest.spyOn(harness.ports.library, 'listTracks');

@@ -6,7 +6,7 @@ import { getErrorCode } from '../errors';
 import type { Unsubscribe } from '../ports';
 import { MacLibraryError, type MacTrack } from './mac-library-port';
 import { normalizePairingCode } from './pairing-code';
-import { buildQueueRows, getPickedAction, prepareExecution } from './queue-rows';
+import { buildQueueRows, getPickedAction, prepareExecution, sortRows } from './queue-rows';
 import { RowExecutor } from './row-executor';
 import { StoredValue } from './stored-value';
 import type {
@@ -157,7 +157,7 @@ class CompanionClient implements Companion {
     );
     // Reading the library launches Music, so an empty queue leaves it alone.
     tracks ??= pendingRows.length > 0 ? await this.listTracks() : [];
-    const rows = buildQueueRows(pendingRows, tracks, this.store.getState().rows);
+    const rows = sortRows(buildQueueRows(pendingRows, tracks, this.store.getState().rows));
     this.store.setState({ ...INITIAL_COMPANION_STATE, phase: 'review', rows, recoveredDeletion });
   }
 

@@ -16,45 +16,57 @@ function getTitleKey(song: SongIdentity): string {
   return song.title.normalize('NFC').trim().slice(0, TITLE_KEY_LENGTH).toLowerCase();
 }
 
+function hasSameDuration(first: SongIdentity, second: SongIdentity): boolean {
+  return Math.abs(first.durationMs - second.durationMs) <= DURATION_TOLERANCE_MS;
+}
+
 /** Truncation that keeps a surrogate pair whole leaves one character less than the limit. */
 function mayBeTruncated({ title, artist, album }: SongIdentity): boolean {
   return [title, artist, album].some((text) => text.length >= MAX_TEXT_LENGTH - 1);
 }
 
-/** True if `track` can be the song of `sentence` after an edit, a truncation or a re-match. */
-function isSimilar(sentence: Sentence, track: MacTrack): boolean {
-  if (Math.abs(sentence.durationMs - track.durationMs) > DURATION_TOLERANCE_MS) {
-    return getIdentityKey(sentence) === getIdentityKey(track);
-  }
-  const isRenamed =
-    sentence.trackNumber > 0 && hasSameIdentity(sentence, { ...track, title: sentence.title });
-  return isRenamed || getTitleKey(sentence) === getTitleKey(track);
+/** For a `track` with the title key of `sentence`: it has its duration, or all its other details. */
+function isSimilarRecording(sentence: Sentence, track: MacTrack): boolean {
+  return hasSameDuration(sentence, track) || getIdentityKey(sentence) === getIdentityKey(track);
+}
+
+/** `track` has the track number and all other details of `sentence`, except the title. */
+function isRenamed(sentence: Sentence, track: MacTrack): boolean {
+  return (
+    hasSameDuration(sentence, track) &&
+    hasSameIdentity(sentence, { ...track, title: sentence.title })
+  );
 }
 
 /**
- * Reads `tracks` once, and returns a function that lists the tracks similar to one of `sentences`.
- * Every similar track has that sentence's title key or its album.
+ * Reads `tracks` once. The returned function lists, for one of `sentences`, the tracks that can be
+ * its song, also after an edit, a truncation or a re-match.
  */
 function indexTracks(
   sentences: readonly Sentence[],
   tracks: readonly MacTrack[],
 ): (sentence: Sentence) => MacTrack[] {
   const tracksByTitleKey = new Map<string, MacTrack[]>();
-  const tracksByAlbum = new Map<string, MacTrack[]>();
+  const tracksByAlbumAndNumber = new Map<string, Map<number, MacTrack[]>>();
   for (const sentence of sentences) {
+    const { album, trackNumber } = sentence;
     tracksByTitleKey.set(getTitleKey(sentence), []);
-    if (sentence.album !== '') tracksByAlbum.set(sentence.album, []);
+    if (album === '' || trackNumber === 0) continue;
+    const tracksByNumber = tracksByAlbumAndNumber.get(album) ?? new Map<number, MacTrack[]>();
+    tracksByAlbumAndNumber.set(album, tracksByNumber.set(trackNumber, []));
   }
   for (const track of tracks) {
     tracksByTitleKey.get(getTitleKey(track))?.push(track);
-    tracksByAlbum.get(track.album)?.push(track);
+    tracksByAlbumAndNumber.get(track.album)?.get(track.trackNumber)?.push(track);
   }
+
   return (sentence) => {
-    const relatedTracks = new Set([
-      ...(tracksByTitleKey.get(getTitleKey(sentence)) ?? []),
-      ...(tracksByAlbum.get(sentence.album) ?? []),
-    ]);
-    return [...relatedTracks].filter((track) => isSimilar(sentence, track));
+    const titleTracks = tracksByTitleKey.get(getTitleKey(sentence)) ?? [];
+    const albumTracks = tracksByAlbumAndNumber.get(sentence.album)?.get(sentence.trackNumber) ?? [];
+    return [
+      ...titleTracks.filter((track) => isSimilarRecording(sentence, track)),
+      ...albumTracks.filter((track) => !titleTracks.includes(track) && isRenamed(sentence, track)),
+    ];
   };
 }
 

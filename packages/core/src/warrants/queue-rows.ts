@@ -48,6 +48,12 @@ export function buildQueueRows(
   }));
 }
 
+/** Moves the ambiguous rows to the front, where the listener sees them in a long queue. */
+export function sortRows(rows: readonly QueueRow[]): QueueRow[] {
+  const isAmbiguous = (row: QueueRow) => row.match.type === 'ambiguous';
+  return [...rows.filter(isAmbiguous), ...rows.filter((row) => !isAmbiguous(row))];
+}
+
 /** Returns the selection of each row that has an action. */
 export function listSelections(rows: readonly QueueRow[]): TrackSelection[] {
   return rows.flatMap(({ sentence, action }) =>

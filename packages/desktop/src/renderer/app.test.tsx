@@ -237,15 +237,16 @@ describe('the execution', () => {
     expect(await screen.findByText(/1 song stayed in Music/)).toBeOnTheScreen();
   });
 
-  test('explains a lost connection', async () => {
+  test('claims no count when the connection is lost before a report', async () => {
     const harness = createHarness(buildSongs('One'));
-    harness.server.networkFault = { route: 'claims', loses: 'request' };
+    harness.server.networkFault = { route: 'results', loses: 'request' };
     await renderApp(await harness.pairCompanion());
 
     await pressButton('Carry out');
     await pressButton('Delete 1 song');
 
     expect(await screen.findByText(/The connection was lost/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading')).toHaveTextContent('Interrupted');
   });
 });
 

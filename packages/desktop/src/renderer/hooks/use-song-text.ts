@@ -9,9 +9,9 @@ function formatDuration(durationMs: number): string {
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** Keeps right-to-left `text` from reordering its neighbors. */
+/** Keeps right-to-left `text` from reordering its neighbors, or setting the line's direction. */
 export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
+  return `\u200e\u2068${text}\u2069`;
 }
 
 export function joinDetails(details: readonly (string | false)[]): string {

@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     color: colors.primary,
     fontFamily: fonts.semibold,
     fontSize: 32,
+    outlineOffset: -1,
   },
 });

@@ -59,7 +59,7 @@ export function PairingScreen({ errorCode }: Pick<CompanionState, 'errorCode'>) 
           <Text color="mutedForeground" className="mt-1.5 text-center">
             {t('instructions')}
           </Text>
-          <View className="mt-6 w-[322px]">
+          <View className="mt-6 w-[322px] selection:bg-transparent">
             <CodeInput
               label={t('codeLabel')}
               code={code}

@@ -46,6 +46,18 @@ export function ConfirmationDialog({ rows, onClose }: { rows: QueueRow[]; onClos
       }
     >
       {count > 0 && <Text color="mutedForeground">{t('confirmation.message', { count })}</Text>}
+      {absentCount > 0 && (
+        <NoticeBanner
+          icon="minus-circle"
+          message={t('confirmation.absent', { count: absentCount })}
+        />
+      )}
+      {undecidedCount > 0 && (
+        <NoticeBanner
+          icon="help-circle"
+          message={t('confirmation.undecided', { count: undecidedCount })}
+        />
+      )}
       {uploadedTracks.length > 0 && (
         <View className="gap-2.5 rounded-md border border-accent-border bg-accent/5 p-3.5">
           <View className="flex-row items-center gap-2.5">
@@ -65,18 +77,6 @@ export function ConfirmationDialog({ rows, onClose }: { rows: QueueRow[]; onClos
             </View>
           ))}
         </View>
-      )}
-      {absentCount > 0 && (
-        <NoticeBanner
-          icon="minus-circle"
-          message={t('confirmation.absent', { count: absentCount })}
-        />
-      )}
-      {undecidedCount > 0 && (
-        <NoticeBanner
-          icon="help-circle"
-          message={t('confirmation.undecided', { count: undecidedCount })}
-        />
       )}
     </Dialog>
   );

@@ -46,6 +46,8 @@ function Option({ title, details, isSelected, isDisabled = false, onSelect }: Op
       disabled={isDisabled}
       className={`flex-row items-center gap-3 rounded-md border bg-overlay px-3.5 py-2.5 ${isSelected ? 'border-accent' : 'border-selected'} ${isDisabled ? 'opacity-60' : ''}`}
       onPress={onSelect}
+      // React Native Web presses only a button on Space.
+      onKeyDown={({ nativeEvent }) => nativeEvent.key === ' ' && !isDisabled && onSelect()}
     >
       <View
         className={`size-5 rounded-full ${isSelected ? 'border-[6px] border-accent' : 'border border-muted-foreground'}`}
@@ -67,6 +69,7 @@ export function PickDialog({ row, match, reservedTrackIds, onClose }: PickDialog
   const { getTitle, getDetails } = useSongText();
   const bridge = useBridge();
   const { sentence } = row;
+  const title = t(match.candidates.length > 0 ? 'title' : 'absentTitle');
   // Undefined: nothing is selected. Null: the song is already gone.
   const [persistentId, setPersistentId] = useState(listSelections([row])[0]?.persistentId);
 
@@ -100,7 +103,7 @@ export function PickDialog({ row, match, reservedTrackIds, onClose }: PickDialog
 
   return (
     <Dialog
-      title={t('title')}
+      title={title}
       onClose={onClose}
       actions={
         <>
@@ -126,7 +129,7 @@ export function PickDialog({ row, match, reservedTrackIds, onClose }: PickDialog
       <Text variant="small" color="mutedForeground">
         {t(`reasons.${match.reason}`)}
       </Text>
-      <View role="radiogroup" aria-label={t('title')} className="gap-2">
+      <View role="radiogroup" aria-label={title} className="gap-2">
         {match.candidates.map((track) => (
           <Option
             key={track.persistentId}

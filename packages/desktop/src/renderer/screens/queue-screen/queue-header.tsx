@@ -36,6 +36,7 @@ export function QueueHeader({ state }: { state: CompanionState }) {
 }
 
 function getSummaryKey({ rows, isStopRequested }: CompanionState) {
+  if (countRows(rows, 'interrupted') > 0) return 'interrupted';
   if (countRows(rows, 'deleted', 'not_found', 'not_awaiting') === rows.length) return 'complete';
   return isStopRequested ? 'stopped' : 'incomplete';
 }
@@ -43,14 +44,17 @@ function getSummaryKey({ rows, isStopRequested }: CompanionState) {
 export function SummaryHeader({ state }: { state: CompanionState }) {
   const { t } = useTranslation('companion');
   const { rows, errorCode } = state;
+  const summaryKey = getSummaryKey(state);
+  // An interrupted row may have been deleted, so the count is not known yet.
+  const title =
+    summaryKey === 'interrupted'
+      ? t('summary.interruptedTitle')
+      : t('summary.title', { count: countRows(rows, 'deleted') });
   const failedCount = countRows(rows, 'failed');
   const changedCount = countRows(rows, 'changed');
   return (
     <>
-      <Heading
-        title={t('summary.title', { count: countRows(rows, 'deleted') })}
-        subtitle={t(`summary.${getSummaryKey(state)}`)}
-      />
+      <Heading title={title} subtitle={t(`summary.${summaryKey}`)} />
       {errorCode && (
         <NoticeBanner
           icon="alert-circle"
