@@ -109,7 +109,7 @@ describe('while JavaScript is suspended', () => {
 
     suspendFor(2 * SONG_MS);
 
-    expect(await player.getState()).toMatchObject({ status: 'idle', entryId: 'c' });
+    expect(await player.getState()).toMatchObject({ status: 'paused', entryId: 'c' });
     expect(listFailedEntryIds()).toEqual(['c']);
   });
 });
@@ -194,7 +194,7 @@ describe('failures', () => {
     await playQueue('a', 'b');
 
     expect(listFailedEntryIds()).toEqual(['a']);
-    expect(await player.getState()).toMatchObject({ status: 'idle', entryId: 'a' });
+    expect(await player.getState()).toMatchObject({ status: 'paused', entryId: 'a' });
   });
 
   it('reports the first item if every item fails', async () => {

@@ -31,7 +31,7 @@ function rejectAsUnresolved({ entryId }: QueueItem): RejectedItem {
  * is always read against the `items` that produced it.
  */
 export class IosPlayer implements PlayerPort {
-  /** The submitted items, in queue order. Empty when the state is idle or ended. */
+  /** The submitted items, in queue order. Empty when idle, ended or stopped by a failure. */
   private items: ResolvedItem[] = [];
   private state = IDLE_STATE;
   private stateReadAt = 0;
@@ -220,7 +220,8 @@ export class IosPlayer implements PlayerPort {
       elapsedMs: this.dependencies.clock.now() - this.stateReadAt,
       cause,
     });
-    if (state.status === 'idle' || state.status === 'ended') await this.clearQueue(state);
+    const isQueueOver = hasFailed || state.status === 'idle' || state.status === 'ended';
+    if (isQueueOver) await this.clearQueue(state);
     else this.setState(state);
     if (hasFailed && state.entryId !== null) {
       this.emit({ type: 'failure', entryId: state.entryId, reason: 'failed' });

@@ -54,7 +54,9 @@ export function interpretSnapshot(
     findUnstartedItem(snapshot, currentItem, remainingItems, context) ??
     passedItems.find((item) => !entries.includes(item));
   if (failedItem) {
-    return { state: { status: 'idle', entryId: failedItem.entryId, offsetMs: 0 }, hasFailed: true };
+    const { entryId } = failedItem;
+    const offsetMs = entryId === previousState.entryId ? previousState.offsetMs : 0;
+    return { state: { status: 'paused', entryId, offsetMs }, hasFailed: true };
   }
 
   if (hasEnded) {
@@ -64,9 +66,11 @@ export function interpretSnapshot(
 
   if (!currentItem) {
     // Between two items the player has no current entry. Otherwise it has dropped its queue.
-    const status = snapshot.isPlaying ? 'loading' : 'idle';
-    const hasFailed = status === 'idle' && wasPlayingUntilNow(context);
-    return { state: { ...previousState, status }, hasFailed };
+    if (snapshot.isPlaying) {
+      return { state: { ...previousState, status: 'loading' }, hasFailed: false };
+    }
+    const hasFailed = wasPlayingUntilNow(context);
+    return { state: { ...previousState, status: hasFailed ? 'paused' : 'idle' }, hasFailed };
   }
 
   const status = snapshot.isPlaying ? 'playing' : 'paused';
