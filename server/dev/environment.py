@@ -4,11 +4,18 @@ import os
 import sys
 from pathlib import Path
 
+from pydantic import SecretStr
+
 from dev.keys import DevKeys
-from regnal_server.settings import SmtpSettings
+from regnal_server.settings import Settings, SmtpSettings
 
 SERVER_COMMAND = Path(sys.executable).with_name("regnal-server")
 WEB_APP_URL = "https://regnal.example.com"
+
+
+def build_settings(database_url: str, keys: DevKeys) -> Settings:
+    secret = SecretStr(keys.session_secret)
+    return Settings(database_url=database_url, session_secret=secret, web_app_url=WEB_APP_URL)
 
 
 def build_environment(database_url: str, keys: DevKeys, smtp: SmtpSettings) -> dict[str, str]:

@@ -111,4 +111,4 @@ class MockAppStore:
             base64.b64encode(certificate.public_bytes(serialization.Encoding.DER)).decode()
             for certificate in self.chain
         ]
-        return jwt.encode(payload, self.leaf_key, "ES256", headers={"x5c": x5c})
+        return jwt.encode(payload, jwt.Key.load(self.leaf_key, "ES256"), headers={"x5c": x5c})

@@ -52,7 +52,8 @@ class MockAppleId:
         return AppleCredential(identity_token=self._sign_claims(claims), authorization_code=code)
 
     def _sign_claims(self, claims: dict[str, Any]) -> str:
-        return jwt.encode(claims, self._keys.identity_key, "RS256", headers={"kid": KEY_ID})
+        key = jwt.Key.load(self._keys.identity_key, "RS256")
+        return jwt.encode(claims, key, headers={"kid": KEY_ID})
 
     async def _list_keys(self) -> Response:
         self.key_request_count += 1
@@ -64,8 +65,7 @@ class MockAppleId:
         form = dict(parse_qsl((await request.body()).decode()))
         jwt.decode(
             form["client_secret"],
-            self._keys.developer_key.public_key(),
-            ["ES256"],
+            jwt.Key.load(self._keys.developer_key.public_key(), "ES256"),
             issuer=TEAM_ID,
             audience=APPLE_ISSUER,
             subject=form["client_id"],

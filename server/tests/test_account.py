@@ -110,8 +110,7 @@ def test_developer_token_is_signed_with_the_music_key(browser, keys, clock):
 
     token = jwt.decode_complete(
         response["token"],
-        keys.developer_key.public_key(),
-        ["ES256"],
+        jwt.Key.load(keys.developer_key.public_key(), "ES256"),
         issuer=TEAM_ID,
         options={"verify_exp": False, "verify_iat": False},
     )

@@ -1,4 +1,3 @@
-
 import jwt
 import pytest
 
@@ -60,9 +59,9 @@ def test_token_with_a_wrong_claim_creates_no_account(api, database, claims):
 @pytest.mark.parametrize(
     ("key", "algorithm", "key_id"),
     [
-        (generate_rsa_key(), "RS256", KEY_ID),
-        (generate_rsa_key(), "RS256", "unknown"),
-        ("k" * 32, "HS256", KEY_ID),
+        (jwt.Key.load(generate_rsa_key(), "RS256"), "RS256", KEY_ID),
+        (jwt.Key.load(generate_rsa_key(), "RS256"), "RS256", "unknown"),
+        (jwt.Key.from_secret("k" * 32), "HS256", KEY_ID),
         (None, "none", KEY_ID),
     ],
     ids=["other key", "unknown key ID", "symmetric", "unsigned"],

@@ -144,7 +144,7 @@ def test_sign_out_revokes_only_that_session(phone, browser):
 
 def test_session_token_signed_with_another_secret_is_refused(phone):
     claims = jwt.decode(phone.token, options={"verify_signature": False})
-    forged = replace(phone, token=jwt.encode(claims, "k" * 32))
+    forged = replace(phone, token=jwt.encode(claims, jwt.Key.from_secret("k" * 32)))
 
     assert read_error(forged.request("GET", "/state")) == (401, "unauthorized")
 

@@ -13,11 +13,11 @@ class SigningKey:
 
     team_id: str
     key_id: str
-    private_key: EllipticCurvePrivateKey
+    private_key: jwt.Key
 
     def sign_token(self, issued_at: datetime, expires_at: datetime, **claims: str) -> str:
         payload = {"iss": self.team_id, "iat": issued_at, "exp": expires_at, **claims}
-        return jwt.encode(payload, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(payload, self.private_key, headers={"kid": self.key_id})
 
 
 def load_signing_key(team_id: str, key_id: str, path: Path) -> SigningKey:
@@ -27,4 +27,4 @@ def load_signing_key(team_id: str, key_id: str, path: Path) -> SigningKey:
         raise ValueError(f"{path} is not a PEM private key (.p8)") from error
     if not isinstance(private_key, EllipticCurvePrivateKey):
         raise ValueError(f"{path} is not an elliptic curve private key")
-    return SigningKey(team_id, key_id, private_key)
+    return SigningKey(team_id, key_id, jwt.Key.load(private_key, "ES256"))

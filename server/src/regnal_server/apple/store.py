@@ -86,7 +86,7 @@ class StoreVerifier:
             public_key = leaf.public_key()
             if not isinstance(public_key, EllipticCurvePublicKey):
                 raise ValueError("The leaf certificate has no elliptic curve key.")
-            payload = schema.model_validate(jwt.decode(token, public_key, algorithms=["ES256"]))
+            payload = schema.model_validate(jwt.decode(token, jwt.Key.load(public_key, "ES256")))
             self._verify_chain(leaf, intermediate, payload.signed_date)
         except VERIFICATION_ERRORS as error:
             detail = f"The signed payload failed verification: {type(error).__name__}."

@@ -16,14 +16,14 @@ Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(
 async def get_optional_user(
     context: RequestContext, credentials: Credentials
 ) -> UserPrincipal | None:
-    principal = credentials and await find_principal(context, credentials.credentials)
+    principal = await find_principal(context, credentials.credentials) if credentials else None
     return principal if isinstance(principal, UserPrincipal) else None
 
 
 async def require_principal(
     context: RequestContext, credentials: Credentials
 ) -> UserPrincipal | DevicePrincipal:
-    principal = credentials and await find_principal(context, credentials.credentials)
+    principal = await find_principal(context, credentials.credentials) if credentials else None
     if principal is None:
         raise ApiError(
             ErrorCode.UNAUTHORIZED,

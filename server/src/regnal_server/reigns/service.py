@@ -173,6 +173,8 @@ async def get_reign_state(
             UnavailableSongs.user_id == user.id, UnavailableSongs.cursor > after_cursor
         )
     )
+    if unavailable_library_ids is None and not is_known:
+        unavailable_library_ids = []
     playback = await db.scalar(
         select(Playback).where(Playback.user_id == user.id, Playback.cursor > after_cursor)
     )
@@ -187,9 +189,7 @@ async def get_reign_state(
             InsertedEntry(entry_id=entry_id, sort_key=sort_key)
             for entry_id, sort_key in inserted_entries
         ],
-        unavailable_library_ids=unavailable_library_ids
-        if is_known
-        else unavailable_library_ids or [],
+        unavailable_library_ids=unavailable_library_ids,
         playback=build_remote_playback(context, playback, session_id) if playback else None,
     )
 
