@@ -8,7 +8,7 @@ import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { isDeepStrictEqual } from 'node:util';
 
-const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const REPOSITORY_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const DOCUMENT_PATH = 'server/openapi.json';
 const CLIENT_PATH = 'packages/core/src/api/generated';
 
