@@ -12,6 +12,14 @@ const REQUIRED_SOURCES = {
   web: '/packages/mobile/index.web.ts',
 };
 
+/** The web export writes an index map, which has a section per module. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  if ('sources' in sourceMap) return sourceMap.sources;
+  return sourceMap.sections.flatMap(({ map }) => listSources(map));
+}
+
 /** Returns the source map paths, relative to the repository, of development and test code. */
 export function findDevSources(sources: readonly string[]): string[] {
   return sources.filter(
@@ -29,11 +37,9 @@ export function checkBundles(outputDirectory: string): void {
   runExpoCommand('expo', parameters, MOBILE_DIRECTORY);
 
   for (const [platform, requiredSource] of Object.entries(REQUIRED_SOURCES)) {
-    const sources = listFiles(
-      path.join(outputDirectory, '_expo/static/js', platform),
-      '.map',
-    ).flatMap(
-      (mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as { sources: string[] }).sources,
+    const mapPaths = listFiles(path.join(outputDirectory, '_expo/static/js', platform), '.map');
+    const sources = mapPaths.flatMap((mapPath) =>
+      listSources(JSON.parse(readFileSync(mapPath, 'utf8')) as SourceMap),
     );
     assert(sources.includes(requiredSource), `The ${platform} bundle lacks ${requiredSource}`);
     assert.deepEqual(findDevSources(sources), [], `The ${platform} bundle contains dev code`);

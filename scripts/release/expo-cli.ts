@@ -4,6 +4,8 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/mobile');
 
+const COMMAND_TIMEOUT_MS = 15 * 60_000;
+
 /** The settings that the checks build with. Nothing is sent to these addresses. */
 export const CHECK_SETTINGS = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
@@ -16,6 +18,7 @@ export function runExpoCommand(command: string, parameters: string[], directory:
   return execFileSync(path.join(ROOT_DIRECTORY, 'node_modules/.bin', command), parameters, {
     cwd: directory,
     encoding: 'utf8',
+    timeout: COMMAND_TIMEOUT_MS,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
