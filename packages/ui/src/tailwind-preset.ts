@@ -17,6 +17,8 @@ const grid = Object.fromEntries(GRID_STEPS.map((step) => [step, step * GRID_UNIT
 
 /** Lengths are in pixels, because NativeWind's rem is 14 on a phone and 16 in a browser. */
 export const tailwindPreset = {
+  // NativeWind's web runtime throws at start-up with the default, `media`.
+  darkMode: 'class',
   theme: {
     colors: mapTokens(colors, String),
     spacing: mapTokens({ ...grid, ...sizes, px: 1 }, formatPixels),

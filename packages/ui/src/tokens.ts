@@ -62,4 +62,13 @@ export const sizes = {
 /** From this window width, navigation is a sidebar and a sheet is a centered dialog. */
 export const WIDE_BREAKPOINT = 768;
 
-export const durations = { press: 100, fade: 240, crossFade: 600, entrance: 900 } as const;
+/** Below this window height, screens shrink their decoration to keep the main action in view. */
+export const SHORT_BREAKPOINT = 700;
+
+export const durations = {
+  press: 100,
+  fade: 240,
+  crossFade: 600,
+  entrance: 900,
+  toast: 4_000,
+} as const;

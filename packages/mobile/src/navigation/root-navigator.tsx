@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { enableScreens } from 'react-native-screens';
 
 import { MiniPlayer } from '../components/player/mini-player';
 import { ScanConfirmationSheet } from '../components/scan-confirmation-sheet';
@@ -30,12 +31,20 @@ import type { RootParamList, RouteName } from './routes';
 import { Sidebar } from './sidebar';
 import { TabNavigator } from './tab-navigator';
 
+// Already on for phones. In a browser, it takes hidden tabs out of the keyboard's focus order.
+enableScreens();
+
 const Stack = createNativeStackNavigator<RootParamList>();
 
 const THEME: Theme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background, card: colors.navigationBar },
 };
+
+/** The current route is `Tabs` until the tab navigator has mounted its first tab. */
+function getRouteName(route: { name: string } | undefined): RouteName {
+  return !route || route.name === 'Tabs' ? 'NowPlaying' : (route.name as RouteName);
+}
 
 function closeSheets(): void {
   closeSentenceConfirmation();
@@ -54,8 +63,7 @@ export function RootNavigator() {
   useEffect(() => closeSheets, []);
 
   function updateRouteName() {
-    const name = navigation.getCurrentRoute()?.name as RouteName | 'Tabs';
-    setRouteName(name === 'Tabs' ? 'NowPlaying' : name);
+    setRouteName(getRouteName(navigation.getCurrentRoute()));
   }
 
   return (
@@ -63,7 +71,10 @@ export function RootNavigator() {
       ref={navigation}
       theme={THEME}
       linking={LINKING[clientType]}
-      documentTitle={{ formatter: () => t('documentTitle', { page: t(`routes.${routeName}`) }) }}
+      documentTitle={{
+        formatter: (_options, route) =>
+          t('documentTitle', { page: t(`routes.${getRouteName(route)}`) }),
+      }}
       onReady={updateRouteName}
       onStateChange={updateRouteName}
     >

@@ -1,9 +1,8 @@
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   id: number;
   message: string;
-  action?: { label: string; onPress(): void };
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -11,8 +10,8 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 let nextToastId = 0;
 
 /** Replaces the visible toast. */
-export function showToast(message: string, action?: Toast['action']): void {
-  useToastStore.setState({ toast: { id: nextToastId++, message, action } });
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { id: nextToastId++, message } });
 }
 
 export function dismissToast(): void {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { colors, sizes } from '../tokens';
+import { colors } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { ErrorText } from './notice';
+import { OutlinedInput, type OutlinedInputProps } from './outlined-input';
 
-interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme'> {
+interface TextFieldProps extends Omit<OutlinedInputProps, 'isInvalid' | 'contentStyle'> {
   /** The accessible name, and the default placeholder. */
   label: string;
   icon?: IconName;
@@ -16,17 +16,13 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
   return (
     <View className="gap-2">
       <View>
-        <TextInput
-          mode="outlined"
+        <OutlinedInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
           placeholder={label}
           placeholderTextColor={colors.mutedForeground}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
-          error={Boolean(error)}
-          style={{ height: sizes.button, backgroundColor: colors.card }}
-          outlineStyle={{ borderRadius: sizes.button / 2, borderWidth: 1 }}
+          isInvalid={Boolean(error)}
           contentStyle={{ paddingLeft: icon ? 48 : 20, paddingRight: 20 }}
           {...props}
         />

@@ -1,4 +1,15 @@
-import { Button, Card, Icon, NumberedSteps, Screen, sizes, StatusView, Text } from '@regnal/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  NumberedSteps,
+  Screen,
+  sizes,
+  StatusView,
+  Text,
+  useIsShort,
+  useIsWide,
+} from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,6 +29,8 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
   const { t } = useTranslation('musicAccess');
   const { status, hasSystemSettings, actions, runAction, isRunning, errorCode } = useMusicAccess();
   const header = hasReign ? <ReignHeader /> : <OnboardingHeader />;
+  const isWide = useIsWide();
+  const isShort = useIsShort();
   const headingLevel = hasReign ? 2 : 1;
 
   if (status === 'checking' || status === 'granted') {
@@ -29,6 +42,20 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
   }
 
   const textKey = status === 'denied' && !hasSystemSettings ? 'deniedInBrowser' : status;
+  const buttons = (
+    <View className="gap-2.5">
+      <ActionError errorCode={errorCode} />
+      {actions.map(({ label, run }, index) => (
+        <Button
+          key={label}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          label={label}
+          isLoading={isRunning && index === actions.length - 1}
+          onPress={() => runAction(run)}
+        />
+      ))}
+    </View>
+  );
 
   return (
     <Screen
@@ -36,12 +63,20 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
       maxWidth={sizes.form}
       hasBottomInset={!hasReign}
       contentClassName="wide:justify-center"
+      footer={!isWide && buttons}
     >
-      <View className="grow justify-center gap-2.5 pb-6 pt-4 wide:grow-0">
-        <Card className="mb-3 size-20 items-center justify-center">
-          <Icon name="music" size={32} color="accent" />
-        </Card>
-        <Text role="heading" aria-level={headingLevel} variant="title" color="primary">
+      <View className="grow justify-center gap-2.5 pt-3 wide:grow-0 wide:pb-6">
+        {!isShort && (
+          <Card className="mb-3 size-20 items-center justify-center">
+            <Icon name="music" size={32} color="accent" />
+          </Card>
+        )}
+        <Text
+          role="heading"
+          aria-level={headingLevel}
+          variant={isShort ? 'heading' : 'title'}
+          color="primary"
+        >
           {t(`${textKey}.title`)}
         </Text>
         <Text color="mutedForeground">{t(`${textKey}.message`)}</Text>
@@ -58,18 +93,7 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
           )}
         </Card>
       </View>
-      <View className="gap-2.5">
-        <ActionError errorCode={errorCode} />
-        {actions.map(({ label, run }, index) => (
-          <Button
-            key={label}
-            variant={index === 0 ? 'primary' : 'secondary'}
-            label={label}
-            isLoading={isRunning && index === actions.length - 1}
-            onPress={() => runAction(run)}
-          />
-        ))}
-      </View>
+      {isWide && buttons}
     </Screen>
   );
 }

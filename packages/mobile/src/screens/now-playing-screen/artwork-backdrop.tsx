@@ -21,7 +21,7 @@ export function ArtworkBackdrop() {
           source={uri}
           onError={handleError}
           accessibilityLabel=""
-          blurRadius={60}
+          blurRadius={80}
           transition={durations.crossFade}
           style={styles.image}
         />
@@ -39,5 +39,5 @@ export function ArtworkBackdrop() {
 
 const styles = StyleSheet.create({
   // The image overflows its parent, because a browser's blur fades out at the edges.
-  image: { position: 'absolute', top: -120, left: -120, right: -120, bottom: '20%' },
+  image: { position: 'absolute', top: -160, left: -160, right: -160, bottom: '20%' },
 });

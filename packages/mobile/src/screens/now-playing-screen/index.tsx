@@ -1,4 +1,4 @@
-import { Screen, sizes, Text, useIsWide } from '@regnal/ui';
+import { Screen, sizes, Text, useIsShort, useIsWide } from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,7 +12,7 @@ import { PlayerControls } from './player-controls';
 import { PlayerNotice } from './player-notice';
 import { ShortcutLegend } from './shortcut-legend';
 
-const MIN_ARTWORK_SIZE = 140;
+const MIN_ARTWORK_SIZE = 96;
 const COMPACT_MAX_WIDTH = 520;
 const WIDE_MAX_WIDTH = 1120;
 
@@ -40,12 +40,13 @@ export function NowPlayingScreen() {
 function CompactLayout({ onOpenHelp }: LayoutProps) {
   const { t } = useTranslation('nowPlaying');
   const { clientType } = useClient();
+  const isShort = useIsShort();
   const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
 
   return (
     <>
       <ReignHeader />
-      <View className="grow justify-evenly gap-3 pt-4">
+      <View className={`grow justify-between ${isShort ? '-mb-2 gap-2 pt-3' : 'gap-3 pb-3 pt-5'}`}>
         <FittedArtwork
           style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconButton, sizes, Text } from '@regnal/ui';
+import { Button, IconButton, sizes, Text, useIsShort } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { useSongActions } from '../../hooks/use-song-actions';
 export function PlayerControls({ onOpenHelp }: { onOpenHelp(): void }) {
   const { t } = useTranslation(['nowPlaying', 'player']);
   const navigation = useNavigation();
+  const isShort = useIsShort();
   const { clientType } = useClient();
   const { song, title, artist } = useCurrentSong();
   const { requestSentence } = useSongActions();
@@ -29,7 +30,7 @@ export function PlayerControls({ onOpenHelp }: { onOpenHelp(): void }) {
             testID="song-title"
             variant="songTitle"
             color="primary"
-            numberOfLines={2}
+            numberOfLines={isShort ? 1 : 2}
             className="text-left"
           >
             {title}
@@ -46,7 +47,7 @@ export function PlayerControls({ onOpenHelp }: { onOpenHelp(): void }) {
         {song && <PardonButton song={song} />}
       </View>
       <SeekBar />
-      <View className="-mx-3 flex-row items-center justify-between pt-2">
+      <View className={`-mx-3 flex-row items-center justify-between ${isShort ? '' : 'pt-3'}`}>
         <IconButton
           icon="help-circle"
           color="mutedForeground"
@@ -54,7 +55,7 @@ export function PlayerControls({ onOpenHelp }: { onOpenHelp(): void }) {
           onPress={onOpenHelp}
         />
         <RestartButton size={52} iconSize={26} />
-        <PlayPauseButton variant="primary" size={sizes.playButton} iconSize={30} />
+        <PlayPauseButton variant="primary" size={isShort ? 60 : sizes.playButton} iconSize={30} />
         <SkipButton size={52} iconSize={28} />
         <IconButton
           icon="list"

@@ -9,10 +9,11 @@ import {
   Screen,
   sizes,
   Text,
+  useIsShort,
   useIsWide,
 } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionError } from '../../components/action-error';
@@ -20,14 +21,12 @@ import { useClient } from '../../hooks/use-client';
 import { ReignStats } from './reign-stats';
 import { useReignComplete } from './use-reign-complete';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 export function ReignCompleteScreen() {
   const { t } = useTranslation(['reignComplete', 'common']);
   const reign = useStore(useClient().reign.store, (state) => state.current);
   const model = useReignComplete();
   const isWide = useIsWide();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShort();
   if (!reign?.endedAt) return null;
 
   const dayCount = getReignDayCount({ startedAt: reign.startedAt, endedAt: reign.endedAt });

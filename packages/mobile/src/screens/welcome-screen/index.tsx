@@ -25,11 +25,11 @@ export function WelcomeScreen({ isSessionExpired }: { isSessionExpired: boolean 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, flexDirection: isWide ? 'row' : 'column' }}
       >
-        <View className="flex-1" style={{ minHeight: insets.top + 56 }}>
+        <View className="flex-1" style={{ minHeight: insets.top + 32 }}>
           <ArtworkWall isWide={isWide} />
         </View>
         <View
-          className={`px-gutter ${isWide ? 'w-[46%] min-w-form items-center justify-center py-10' : '-mt-6'}`}
+          className={`px-gutter ${isWide ? 'w-[46%] min-w-form items-center justify-center py-10' : isNarrow ? '' : '-mt-6'}`}
           style={isWide ? undefined : { paddingBottom: Math.max(insets.bottom, sizes.gutter) }}
         >
           <View className="w-full gap-3 wide:max-w-96">

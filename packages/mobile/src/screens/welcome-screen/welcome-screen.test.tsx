@@ -14,6 +14,8 @@ async function requestLink(email) {
   await pressButton('Email me a sign-in link');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('requesting a link says where it was sent', async () => {
   const { app } = await renderWelcome();
 
