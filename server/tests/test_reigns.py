@@ -61,6 +61,13 @@ def test_first_sort_key_wins(phone, browser, reign):
     assert get_reign(phone)["insertedEntries"] == [{"entryId": "i.d", "sortKey": 0.1 + 0.2}]
 
 
+@pytest.mark.parametrize("sort_key", [-0.5, 5e-324, 1.7976931348623157e308, 99_999.00000000001])
+def test_sort_key_is_stored_exactly(phone, reign, sort_key):
+    phone.update_reign(reign, inserted=[{"entryId": "i.d", "sortKey": sort_key}])
+
+    assert get_reign(phone)["insertedEntries"][0]["sortKey"] == sort_key
+
+
 def test_state_after_a_cursor_holds_only_later_changes(phone, reign):
     unavailable = {"libraryIds": ["i.c"], "isReplacement": True}
     cursor = read_json(

@@ -1,6 +1,7 @@
 """Stores the events of the current reign. Each function returns whether it changed a row.
 
-An advance runs two of these statements, so they are built once and bypass the ORM.
+An advance runs two of these statements, so they are built once and bypass the ORM. A batch is
+bound as space-separated text, which the driver encodes much faster than a list.
 """
 
 from sqlalchemy import func, select, text
@@ -26,7 +27,7 @@ INSERT_CONSUMED = text("""
 INSERT_INSERTED = text("""
     INSERT INTO inserted_entries (user_id, entry_id, cursor, sort_key)
     SELECT :user_id, entry_id, :cursor, sort_key
-    FROM unnest(string_to_array(:entry_ids, ' '), CAST(:sort_keys AS float8[]))
+    FROM unnest(string_to_array(:entry_ids, ' '), string_to_array(:sort_keys, ' ')::float8[])
         AS batch(entry_id, sort_key)
     ON CONFLICT DO NOTHING
 """)
@@ -90,7 +91,7 @@ async def store_inserted_entries(
             "user_id": change.user_id,
             "cursor": change.cursor,
             "entry_ids": " ".join(entry.entry_id for entry in entries),
-            "sort_keys": [entry.sort_key for entry in entries],
+            "sort_keys": " ".join(repr(entry.sort_key) for entry in entries),
         },
     )
     await check_event_limit(context, change, EntryInserted, result.rowcount)

@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import Text, delete, func, literal, select, update
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from regnal_server.accounts.changes import Change, begin_change
 from regnal_server.accounts.models import User
@@ -158,11 +159,6 @@ async def get_reign_state(
     after_cursor = cursor if is_known else 0
     reign = await db.get_one(Reign, (user.id, user.reign_number))
     base_order = None if is_known else (await db.get_one(BaseOrder, user.id)).library_ids
-    consumed_entry_ids = await db.scalars(
-        select(EntryConsumed.entry_id)
-        .where(EntryConsumed.user_id == user.id, EntryConsumed.cursor > after_cursor)
-        .order_by(EntryConsumed.cursor, EntryConsumed.request_index)
-    )
     inserted_entries = await db.execute(
         select(EntryInserted.entry_id, EntryInserted.sort_key)
         .where(EntryInserted.user_id == user.id, EntryInserted.cursor > after_cursor)
@@ -184,7 +180,7 @@ async def get_reign_state(
         started_at=reign.started_at,
         ended_at=reign.ended_at,
         base_order=base_order,
-        consumed_entry_ids=list(consumed_entry_ids),
+        consumed_entry_ids=await list_consumed_entry_ids(context, user.id, after_cursor),
         inserted_entries=[
             InsertedEntry(entry_id=entry_id, sort_key=sort_key)
             for entry_id, sort_key in inserted_entries
@@ -192,6 +188,17 @@ async def get_reign_state(
         unavailable_library_ids=unavailable_library_ids,
         playback=build_remote_playback(context, playback, session_id) if playback else None,
     )
+
+
+async def list_consumed_entry_ids(context: Context, user_id: UUID, after_cursor: int) -> list[str]:
+    """Fetch one joined value, because a row object per entry would stall the event loop."""
+    separator = aggregate_order_by(literal(" "), EntryConsumed.cursor, EntryConsumed.request_index)
+    joined_ids = await context.db.scalar(
+        select(func.string_agg(EntryConsumed.entry_id, separator, type_=Text)).where(
+            EntryConsumed.user_id == user_id, EntryConsumed.cursor > after_cursor
+        )
+    )
+    return joined_ids.split() if joined_ids else []
 
 
 def build_remote_playback(context: Context, playback: Playback, session_id: UUID) -> RemotePlayback:
