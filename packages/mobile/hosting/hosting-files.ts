@@ -24,7 +24,8 @@ function buildContentSecurityPolicy(apiUrl: string): string {
     'connect-src': ["'self'", apiOrigin, apiOrigin.replace(/^http/, 'ws'), ...APPLE_MEDIA_SOURCES],
     'worker-src': ['blob:'],
     'object-src': ["'none'"],
-    'base-uri': ["'none'"],
+    // html2canvas sets a base URI in the copy of the page from which it draws a share card.
+    'base-uri': ["'self'"],
     'form-action': ["'none'"],
     'frame-ancestors': ["'none'"],
   };

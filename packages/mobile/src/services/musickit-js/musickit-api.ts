@@ -53,6 +53,10 @@ export class MusicKitApi {
   ) {}
 
   async sendRequest(request: AppleMusicRequest): Promise<AppleMusicResponse> {
+    // Apple would refuse the request, and count it against the quota that all listeners share.
+    if ((await this.session.getAuthorization()) !== 'authorized')
+      return { status: 403, body: null };
+
     let response = await this.fetchResponse(request, await this.developerTokens.getToken());
     if (response.status === 401) {
       response = await this.fetchResponse(request, await this.developerTokens.renewToken());

@@ -49,6 +49,13 @@ describe('authorization', () => {
     expect(await music.getAuthorization()).toBe('notDetermined');
   });
 
+  it('is needed before any request reaches Apple', async () => {
+    const fetch = jest.spyOn(harness.environment, 'fetch');
+
+    expect(await music.sendRequest(SONG_REQUEST)).toMatchObject({ status: 403 });
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it('ends when Apple revokes the user token', async () => {
     await music.requestAuthorization();
     harness.isUserTokenRevoked = true;
