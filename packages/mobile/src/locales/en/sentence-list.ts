@@ -2,6 +2,7 @@ export const sentenceList = {
   title: 'Register',
   share: 'Share register',
   loading: 'Opening the Register',
+  readOnly: 'Until you unlock Regnal on your iPhone, you can only look and show mercy here.',
   search: {
     open: 'Search',
     close: 'Close search',
@@ -46,7 +47,7 @@ export const sentenceList = {
       message: 'Show mercy to an awaiting song, and it returns to the shuffle.',
     },
     createSentenceHint: {
-      phone: 'Hold a song’s artwork while it plays to banish it.',
+      phone: 'Hold a song’s artwork while it plays to banish\u00a0it.',
       web: 'Choose Banish while a song plays, or press B.',
     },
   },
@@ -68,9 +69,9 @@ export const sentenceList = {
       web: 'A warrant is a list of banished songs for your Mac. This browser deletes nothing.',
     },
     steps: {
-      send_one: 'The warrant takes {{count, number}} song to Regnal for Mac.',
-      send_other: 'The warrant takes {{count, number}} songs to Regnal for Mac.',
-      review: 'You review the list there. You can still show mercy.',
+      send_one: 'Regnal for Mac receives {{count, number}} song.',
+      send_other: 'Regnal for Mac receives {{count, number}} songs.',
+      review: 'You review the list there, with time left to show mercy.',
       execute: 'Carry out deletes the songs from your library, on every device.',
     },
     noDevice: {

@@ -8,12 +8,12 @@ export const settings = {
   scan: {
     label: 'Re-scan library',
     progress: '{{readCount, number}} of {{totalCount, number}}',
-    unchanged_one: 'No changes. Your library has {{count, number}} song.',
-    unchanged_other: 'No changes. Your library has {{count, number}} songs.',
+    unchanged_one: 'No changes. Your library has {{count, number}} playable song.',
+    unchanged_other: 'No changes. Your library has {{count, number}} playable songs.',
     changed_one:
-      '{{addedCount, number}} added, {{removedCount, number}} removed. Your library has {{count, number}} song.',
+      '{{addedCount, number}} added, {{removedCount, number}} removed. Your library has {{count, number}} playable song.',
     changed_other:
-      '{{addedCount, number}} added, {{removedCount, number}} removed. Your library has {{count, number}} songs.',
+      '{{addedCount, number}} added, {{removedCount, number}} removed. Your library has {{count, number}} playable songs.',
   },
   unplayableSongs: 'Songs that can’t play',
   pairing: 'Pair a Mac',

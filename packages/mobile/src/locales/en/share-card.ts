@@ -7,7 +7,7 @@ export const shareCard = {
   reveal: {
     label: 'Reveal song names',
     off: 'Off keeps every title sealed',
-    on: 'Anyone with the card can read them',
+    on: 'Anyone can read them',
   },
   loading: 'Drawing your card',
   card: {

@@ -3,7 +3,7 @@ export const stats = {
   loading: 'Counting your verdicts',
   banishedPercent: {
     label: 'Ruthlessness',
-    noSongs: 'No verdicts yet. Banish or pardon a song to find out.',
+    noSongs: 'No verdicts yet. Banish or pardon your first song.',
     onlyBanished: 'Every verdict so far was a banishment.',
     onlyPardoned: 'Every verdict so far was a pardon.',
     ratio_one: '{{count, number}} of your {{totalCount, number}} verdicts was a banishment.',

@@ -1,5 +1,12 @@
 import type { SentenceState } from '@regnal/core';
-import { IconButton, Screen, ScreenHeader, SegmentedControl, StatusView } from '@regnal/ui';
+import {
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  StatusView,
+  useIsWide,
+} from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,10 +24,13 @@ const STATES: readonly SentenceState[] = ['awaiting', 'struck', 'spared'];
 export function SentenceListScreen() {
   const { t } = useTranslation('sentenceList');
   const openShareCard = useOpenShareCard();
+  const isWide = useIsWide();
   const screen = useSentenceListScreen();
   const { query, selectedState, sentencesByState } = screen;
   const sentences = sentencesByState[selectedState];
   const hasRows = sentences.length > 0;
+  // A warrant takes every unsent row, so its button is absent while a search can hide some.
+  const hasWarrantButton = selectedState === 'awaiting' && hasRows && query === null;
 
   if (!screen.isLoaded) {
     return (
@@ -36,6 +46,7 @@ export function SentenceListScreen() {
         title={t('title')}
         actions={
           <>
+            {hasWarrantButton && isWide && <WarrantButton size="small" />}
             <IconButton
               icon="search"
               variant="filled"
@@ -60,7 +71,7 @@ export function SentenceListScreen() {
       isScrollable={!hasRows}
       hasBottomInset={false}
       header={
-        <View className="pb-2">
+        <View className="pb-2.5">
           {titleBar}
           <SegmentedControl
             label={t('tabsLabel')}
@@ -76,8 +87,7 @@ export function SentenceListScreen() {
           />
         </View>
       }
-      // A warrant takes every unsent row, so the button is absent while a search hides some.
-      footer={selectedState === 'awaiting' && hasRows && query === null && <WarrantButton />}
+      footer={hasWarrantButton && !isWide && <WarrantButton size="regular" />}
     >
       {hasRows ? (
         <SentenceList

@@ -8,14 +8,16 @@ import { useStore } from 'zustand';
 
 import { FailedChangeNotice } from '../../components/failed-change-notice';
 import { useAsyncValue } from '../../hooks/use-async-value';
-import { useClient } from '../../hooks/use-client';
+import { useClient, useIsUnlocked } from '../../hooks/use-client';
 import { formatTitle } from '../../i18n/format';
 import { ManualRemovalNotice } from './manual-removal-notice';
 import { getSentenceStatus, isSentenceChange } from './sentence-status';
 
 /** Everything that needs the listener's attention and has no row among `visibleSentences`. */
 export function ListNotices({ visibleSentences }: { visibleSentences: readonly SentenceRow[] }) {
-  const { account, sentences } = useClient();
+  const { t } = useTranslation('sentenceList');
+  const { account, clientType, sentences } = useClient();
+  const isUnlocked = useIsUnlocked();
   const failedChanges = useStore(sentences.store, (state) => state.failedChanges);
   const hasDevice = useStore(account.store, (state) => state.devices.length > 0);
 
@@ -23,10 +25,15 @@ export function ListNotices({ visibleSentences }: { visibleSentences: readonly S
     isSentenceChange(change) &&
     visibleSentences.some(({ libraryId }) => change.libraryIds.includes(libraryId));
   const needsDevice =
-    !hasDevice && visibleSentences.some((sentence) => getSentenceStatus(sentence) === 'sent');
+    isUnlocked &&
+    !hasDevice &&
+    visibleSentences.some((sentence) => getSentenceStatus(sentence) === 'sent');
 
   return (
     <View>
+      {clientType === 'web' && !isUnlocked && (
+        <NoticeBanner icon="lock" tone="accent" className="mb-2" message={t('readOnly')} />
+      )}
       {failedChanges
         .filter((change) => !hasVisibleRow(change))
         .map((change) => (

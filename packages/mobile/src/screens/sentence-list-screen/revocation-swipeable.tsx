@@ -40,12 +40,12 @@ export function RevocationSwipeable({
       onSwipeableOpenStartDrag={onOpen}
       onSwipeableClose={onClose}
       renderRightActions={() => (
-        <View className="w-28 bg-success">
+        <View className="w-28">
           {isOpen && (
             <Pressable
               isFlexible
               label={t('label')}
-              className="grow items-center justify-center gap-0.5 px-1"
+              className="grow items-center justify-center gap-0.5 bg-success px-1"
               onPress={onRevoke}
             >
               <Icon name="rotate-ccw" size={18} color="background" />

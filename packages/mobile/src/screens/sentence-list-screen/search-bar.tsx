@@ -1,4 +1,4 @@
-import { IconButton, TextField } from '@regnal/ui';
+import { IconButton, Text, TextField } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,15 +10,18 @@ interface SearchBarProps {
 
 /** Replaces the screen header at the same height, so that the list does not shift. */
 export function SearchBar({ query, onChange }: SearchBarProps) {
-  const { t } = useTranslation('sentenceList', { keyPrefix: 'search' });
+  const { t } = useTranslation('sentenceList');
 
   return (
     <View className="flex-row items-center gap-2 pb-3 pt-2 wide:pt-9">
+      <Text role="heading" aria-level={1} className="absolute size-px overflow-hidden opacity-0">
+        {t('title')}
+      </Text>
       <View className="flex-1">
         <TextField
           autoFocus
           icon="search"
-          label={t('label')}
+          label={t('search.label')}
           value={query}
           autoCapitalize="none"
           autoCorrect={false}
@@ -29,7 +32,12 @@ export function SearchBar({ query, onChange }: SearchBarProps) {
           }}
         />
       </View>
-      <IconButton icon="x" variant="filled" label={t('close')} onPress={() => onChange(null)} />
+      <IconButton
+        icon="x"
+        variant="filled"
+        label={t('search.close')}
+        onPress={() => onChange(null)}
+      />
     </View>
   );
 }

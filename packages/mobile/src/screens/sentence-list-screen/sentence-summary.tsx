@@ -32,8 +32,10 @@ export function SentenceSummary({
   const status = getSentenceStatus(sentence);
   const title = formatTitle(sentence);
   const artist = formatArtist(sentence);
+  const subtitle =
+    isWide && sentence.album.trim() !== '' ? `${artist} · ${sentence.album}` : artist;
   const date = formatDate(sentence.stateChangedAt, now);
-  const labelParts = [title, artist, t(`states.${status}`), date];
+  const labelParts = [title, subtitle, t(`states.${status}`), date];
   if (isPending) labelParts.push(t('marks.pending'));
 
   const statusAndDate = (
@@ -61,7 +63,7 @@ export function SentenceSummary({
     >
       <SongRow
         title={title}
-        subtitle={isWide && sentence.album.trim() !== '' ? `${artist} · ${sentence.album}` : artist}
+        subtitle={subtitle}
         artwork={{ url: sentence.artworkUrl, seed: sentence.libraryId }}
         trailing={!hasLargeText && statusAndDate}
       />

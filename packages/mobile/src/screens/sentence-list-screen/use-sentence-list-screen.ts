@@ -1,6 +1,6 @@
 import type { SentenceRow, SentenceState } from '@regnal/core';
 import { searchSongs } from '@regnal/core/search';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -27,7 +27,8 @@ export function useSentenceListScreen() {
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
 
-  const appliedQuery = useDeferredValue(query?.trim() ?? '');
+  // Not deferred: FlashList updates its layout during render, and crashes if React discards one.
+  const appliedQuery = query?.trim() ?? '';
   const sentencesByState = useMemo(
     () => groupByState(searchSongs(sentences, appliedQuery)),
     [sentences, appliedQuery],

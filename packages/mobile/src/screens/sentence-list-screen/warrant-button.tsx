@@ -1,7 +1,6 @@
-import { Button, NumberedSteps, Text } from '@regnal/ui';
+import { Button, type ButtonProps, NumberedSteps, Text } from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ConfirmationSheet } from '../../components/confirmation-sheet';
@@ -11,7 +10,7 @@ import { useRequireUnlock } from '../../hooks/use-require-unlock';
 import { showToast } from '../../stores/toast-store';
 import { isDisconnected } from './sync-status';
 
-export function WarrantButton() {
+export function WarrantButton({ size }: Pick<ButtonProps, 'size'>) {
   const { t } = useTranslation('sentenceList', { keyPrefix: 'warrant' });
   const { clientType, sentences, sync } = useClient();
   const requireUnlock = useRequireUnlock();
@@ -33,9 +32,10 @@ export function WarrantButton() {
   }
 
   return (
-    <View className="wide:min-w-80 wide:self-center">
+    <>
       <Button
         icon="send"
+        size={size}
         label={count > 0 ? t('submitWithCount', { count }) : t('submit')}
         isDisabled={count === 0}
         onPress={() => requireUnlock('warrant', submitOrExplainWarrant)}
@@ -53,6 +53,6 @@ export function WarrantButton() {
           />
         </ConfirmationSheet>
       )}
-    </View>
+    </>
   );
 }

@@ -41,7 +41,9 @@ describe('a library scan', () => {
       lastScan: { completedAt: TEST_NOW, songCount: 52, addedCount: 3, removedCount: 1 },
     });
 
-    expect(screen.getByText('3 added, 1 removed. Your library has 52 songs.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('3 added, 1 removed. Your library has 52 playable songs.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows its progress', async () => {

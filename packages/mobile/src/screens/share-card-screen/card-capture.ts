@@ -7,9 +7,12 @@ const PIXEL_HEIGHT = 1350;
 
 export const CARD_ASPECT_RATIO = PIXEL_WIDTH / PIXEL_HEIGHT;
 
-/** Returns the width in points at which a card covers 1080 pixels, so that no capture is scaled. */
+/**
+ * Returns the width in points at which a card covers at least 1080 pixels. It is a multiple of 4, so
+ * that the height is whole too: a fractional edge would leave a light line in the image.
+ */
 export function getCaptureWidth(): number {
-  return PIXEL_WIDTH / PixelRatio.get();
+  return 4 * Math.ceil(PIXEL_WIDTH / PixelRatio.get() / 4);
 }
 
 /** Renders the view of `cardRef` to a 1080 × 1350 PNG, and returns its URI. */

@@ -1,39 +1,69 @@
-import {
-  Button,
-  Card,
-  Screen,
-  SegmentedControl,
-  sizes,
-  StatusView,
-  Switch,
-  Text,
-} from '@regnal/ui';
+import { Button, Screen, SegmentedControl, StatusView, useIsWide } from '@regnal/ui';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ViewInstance } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 
 import { ActionError } from '../../components/action-error';
 import { BackHeader } from '../../components/back-header';
 import { getCaptureWidth } from './card-capture';
+import { CardPreview } from './card-preview';
 import { ReignStepper } from './reign-stepper';
+import { RevealSwitch } from './reveal-switch';
 import { ShareCardView } from './share-card-view';
 import { useShareCardScreen } from './use-share-card-screen';
 
 export function ShareCardScreen() {
   const { t } = useTranslation(['shareCard', 'common']);
+  const isWide = useIsWide();
   const captureViewRef = useRef<ViewInstance>(null);
   const screen = useShareCardScreen(captureViewRef);
   const { card, reignNumber } = screen;
-  const previewWidth = Math.min(useWindowDimensions().width, sizes.form) - 2 * sizes.gutter;
   const header = <BackHeader title={t('title')} />;
 
   if (!screen.isLoaded) {
     return (
-      <Screen header={header} maxWidth={sizes.form}>
+      <Screen header={header}>
         <StatusView title={t('loading')} />
       </Screen>
     );
   }
+
+  const sourceControl = reignNumber !== undefined && (
+    <SegmentedControl
+      label={t('sourceLabel')}
+      options={[
+        { value: 'reign', label: t('common:reignNumber', { number: reignNumber }) },
+        { value: 'sentenceList', label: t('sentenceList') },
+      ]}
+      value={screen.sourceType}
+      onChange={screen.setSourceType}
+    />
+  );
+  const preview = (
+    <CardPreview card={card}>
+      {card.source.type !== 'sentenceList' && (
+        <ReignStepper
+          reignNumbers={screen.reignNumbers}
+          value={card.source.number}
+          onChange={screen.setReignNumber}
+        />
+      )}
+    </CardPreview>
+  );
+  const revealSwitch = (
+    <RevealSwitch isRedacted={screen.isRedacted} onChange={screen.setIsRedacted} />
+  );
+  const shareButton = (
+    <>
+      <ActionError errorCode={screen.errorCode} />
+      <Button
+        icon="share"
+        label={t('common:share')}
+        isLoading={screen.isSharing}
+        onPress={screen.shareCard}
+      />
+    </>
+  );
 
   return (
     <View className="flex-1 overflow-hidden">
@@ -41,58 +71,22 @@ export function ShareCardScreen() {
       <View aria-hidden className="absolute left-0 top-0">
         <ShareCardView ref={captureViewRef} card={card} width={getCaptureWidth()} />
       </View>
-      <Screen
-        header={header}
-        maxWidth={sizes.form}
-        contentClassName="gap-4"
-        footer={
-          <>
-            <ActionError errorCode={screen.errorCode} />
-            <Button
-              icon="share"
-              label={t('common:share')}
-              isLoading={screen.isSharing}
-              onPress={screen.shareCard}
-            />
-          </>
-        }
-      >
-        {reignNumber !== undefined && (
-          <SegmentedControl
-            label={t('sourceLabel')}
-            options={[
-              { value: 'reign', label: t('common:reignNumber', { number: reignNumber }) },
-              { value: 'sentenceList', label: t('sentenceList') },
-            ]}
-            value={screen.sourceType}
-            onChange={screen.setSourceType}
-          />
-        )}
-        <View className="overflow-hidden rounded-card">
-          <ShareCardView card={card} width={previewWidth} />
-          <View className="pointer-events-none absolute inset-0 rounded-card border border-accent-border" />
-          {card.source.type !== 'sentenceList' && (
-            <ReignStepper
-              reignNumbers={screen.reignNumbers}
-              value={card.source.number}
-              onChange={screen.setReignNumber}
-            />
-          )}
-        </View>
-        <Card className="flex-row items-center gap-3 px-4 py-3.5">
-          <View className="flex-1">
-            <Text variant="bodyMedium">{t('reveal.label')}</Text>
-            <Text variant="caption" color="mutedForeground">
-              {t(screen.isRedacted ? 'reveal.off' : 'reveal.on')}
-            </Text>
+      {isWide ? (
+        <Screen header={header} contentClassName="flex-row gap-6 pt-2">
+          <View className="flex-1">{preview}</View>
+          <View className="flex-1 gap-4">
+            {sourceControl}
+            {revealSwitch}
+            {shareButton}
           </View>
-          <Switch
-            label={t('reveal.label')}
-            value={!screen.isRedacted}
-            onChange={(isRevealed) => screen.setIsRedacted(!isRevealed)}
-          />
-        </Card>
-      </Screen>
+        </Screen>
+      ) : (
+        <Screen header={header} contentClassName="gap-4" footer={shareButton}>
+          {sourceControl}
+          {preview}
+          {revealSwitch}
+        </Screen>
+      )}
     </View>
   );
 }

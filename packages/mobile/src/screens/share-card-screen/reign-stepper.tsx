@@ -21,7 +21,7 @@ export function ReignStepper({ reignNumbers, value, onChange }: ReignStepperProp
   ] as const;
 
   return (
-    <View className="absolute left-3 right-3 top-3 flex-row justify-between">
+    <View className="absolute left-2 right-2 top-2 flex-row justify-between">
       {steps.map(({ icon, label, reignNumber }) => (
         <IconButton
           key={icon}

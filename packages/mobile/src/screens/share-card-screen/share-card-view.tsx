@@ -33,13 +33,21 @@ export function ShareCardView({ card, width, ref }: ShareCardViewProps) {
         className="overflow-hidden bg-background"
         style={{ width, height: width / CARD_ASPECT_RATIO, padding: 26 * scale }}
       >
-        <RaysBackdrop centerY="24%" diameter={440 * scale} />
+        <RaysBackdrop centerY={52 * scale} diameter={460 * scale} />
         <View className="items-center">
           <LogoIcon size={46 * scale} />
           <CardText size={35} variant="title" color="primary" style={{ marginTop: 4 * scale }}>
-            {title}
+            {splitAtDigits(title).map((part, index) =>
+              index % 2 === 0 ? (
+                part
+              ) : (
+                <CardText key={index} size={35} variant="stat" color="primary" numberOfLines={0}>
+                  {part}
+                </CardText>
+              ),
+            )}
           </CardText>
-          <CardText size={14} color="mutedForeground">
+          <CardText size={14} color="accent">
             {subtitle}
           </CardText>
         </View>
@@ -76,6 +84,14 @@ export function ShareCardView({ card, width, ref }: ShareCardViewProps) {
       </View>
     </ScaleContext>
   );
+}
+
+/**
+ * Returns `text` with its runs of digits at the odd indexes. The heading font's default digits are
+ * old-style, and a browser's canvas cannot select the lining ones, so digits use the text font.
+ */
+function splitAtDigits(text: string): string[] {
+  return text.split(/(\d+)/);
 }
 
 function describeSource(source: ShareCardSource): { title: string; subtitle: string } {

@@ -1,13 +1,15 @@
 import { getBanishedPercent, type SongCounts } from '@regnal/core/stats';
 import { Card, colors, SectionLabel, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { formatPercent } from '../../i18n/format';
 
 const RING_SIZE = 104;
+const NARROW_RING_SIZE = 88;
+const NARROW_WINDOW_WIDTH = 360;
 const STROKE_WIDTH = 9;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -17,6 +19,8 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWi
 export function BanishedPercentCard({ counts }: { counts: SongCounts }) {
   const { t } = useTranslation('stats', { keyPrefix: 'banishedPercent' });
   const hasLargeText = useHasLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const size = isNarrow ? NARROW_RING_SIZE : RING_SIZE;
   const percent = getBanishedPercent(counts);
 
   function describeCounts({ banishedCount, pardonedCount }: SongCounts): string {
@@ -28,15 +32,22 @@ export function BanishedPercentCard({ counts }: { counts: SongCounts }) {
   }
 
   return (
-    <Card className={`grow gap-5 px-5 py-4 ${hasLargeText ? '' : 'flex-row items-center'}`}>
+    <Card
+      className={`grow py-4 ${isNarrow ? 'gap-4 px-4' : 'gap-5 px-5'} ${hasLargeText ? '' : 'flex-row items-center'}`}
+    >
       <View
         accessible
         role="img"
         aria-label={`${t('label')}: ${formatPercent(percent)}`}
         className="items-center justify-center"
-        style={{ width: RING_SIZE, height: RING_SIZE }}
+        style={{ width: size, height: size }}
       >
-        <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`0 0 ${RING_SIZE} ${RING_SIZE}`}
+          style={StyleSheet.absoluteFill}
+        >
           <Circle {...CIRCLE_PROPS} stroke={percent === null ? colors.selected : colors.accent} />
           <Circle
             {...CIRCLE_PROPS}
@@ -45,7 +56,7 @@ export function BanishedPercentCard({ counts }: { counts: SongCounts }) {
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         </Svg>
-        <Text variant="stat" color="primary" allowFontScaling={false}>
+        <Text variant={isNarrow ? 'songTitle' : 'stat'} color="primary" allowFontScaling={false}>
           {formatPercent(percent)}
         </Text>
       </View>
