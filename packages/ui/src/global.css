@@ -7,7 +7,9 @@ html {
   color-scheme: dark;
 }
 
-:focus-visible {
-  outline: 2px solid theme('colors.accent');
-  outline-offset: 2px;
+@layer base {
+  :focus-visible {
+    outline: 2px solid theme('colors.accent');
+    outline-offset: 2px;
+  }
 }

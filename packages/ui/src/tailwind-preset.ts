@@ -19,6 +19,7 @@ const grid = Object.fromEntries(GRID_STEPS.map((step) => [step, step * GRID_UNIT
 export const tailwindPreset = {
   // NativeWind's web runtime throws at start-up with the default, `media`.
   darkMode: 'class',
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: mapTokens(colors, String),
     spacing: mapTokens({ ...grid, ...sizes, px: 1 }, formatPixels),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { durations, radii } from '../tokens';
 import { GeneratedArtwork } from './generated-artwork';
+import { Icon } from './icon';
 import { type ArtworkReference, useArtworkSource } from './use-artwork-source';
 
 export function getArtworkIndex(seed: string): number {
@@ -22,9 +23,10 @@ export function Artwork({ size, radius = radii.sm, isCrossFading, ...reference }
   return (
     <View
       aria-hidden
-      className="overflow-hidden bg-overlay"
+      className="items-center justify-center overflow-hidden bg-overlay"
       style={{ width: size, height: size, borderRadius: radius }}
     >
+      {uri && isCrossFading && <Icon name="music" size={size / 4} color="selected" />}
       {uri ? (
         <Image
           source={uri}

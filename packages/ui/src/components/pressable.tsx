@@ -46,7 +46,7 @@ export function Pressable({
         role="button"
         aria-label={label}
         disabled={disabled}
-        className={`web:transition-opacity ${disabled ? '' : 'web:hover:opacity-80'} ${className}`}
+        className={`web:transition-opacity ${disabled ? '' : 'web:hover:opacity-85'} ${className}`}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
         {...props}

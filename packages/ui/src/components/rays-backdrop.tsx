@@ -58,7 +58,8 @@ export function RaysBackdrop({
         <Svg width={diameter} height={diameter} viewBox="0 0 100 100">
           <Defs>
             <RadialGradient id={gradientId} cx={50} cy={50} r={50} gradientUnits="userSpaceOnUse">
-              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.16} />
+              <Stop offset="0.04" stopColor={colors.accent} stopOpacity={0} />
+              <Stop offset="0.22" stopColor={colors.accent} stopOpacity={0.1} />
               <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
             </RadialGradient>
           </Defs>

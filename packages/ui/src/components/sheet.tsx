@@ -55,12 +55,13 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
             style={{ transform: [{ translateY: drag?.distance ?? 0 }] }}
           >
             <View
-              className={`px-gutter pb-3 ${isWide ? 'pt-7' : 'pt-2.5 web:touch-none'}`}
+              className={`px-gutter pb-3 ${isWide ? 'pt-7' : 'pt-2.5 web:touch-none web:select-none'}`}
               onStartShouldSetResponder={() => !isWide}
               onResponderGrant={updateDrag}
               onResponderMove={updateDrag}
               onResponderRelease={endDrag}
               onResponderTerminate={endDrag}
+              onResponderTerminationRequest={() => false}
             >
               {!isWide && <View className="mb-5 h-1 w-9 self-center rounded-full bg-track" />}
               <Text role="heading" aria-level={2} variant="heading" color="primary">

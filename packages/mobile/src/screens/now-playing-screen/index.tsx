@@ -46,15 +46,17 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   return (
     <>
       <ReignHeader />
-      <View className={`grow justify-between ${isShort ? '-mb-2 gap-2 pt-3' : 'gap-3 pb-3 pt-5'}`}>
-        <FittedArtwork
-          style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
-        />
-        {clientType === 'phone' && (
-          <Text variant="caption" color="mutedForeground" className="text-center">
-            {t('longPressHint')}
-          </Text>
-        )}
+      <View className={`grow ${isShort ? '-mb-2 gap-2 pt-3' : 'gap-4 pb-3 pt-5'}`}>
+        <View className={`grow justify-center ${isShort ? 'gap-2' : 'gap-3'}`}>
+          <FittedArtwork
+            style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
+          />
+          {clientType === 'phone' && (
+            <Text variant="caption" color="mutedForeground" className="text-center">
+              {t('longPressHint')}
+            </Text>
+          )}
+        </View>
         <PlayerNotice onOpenHelp={onOpenHelp} />
         <PlayerControls onOpenHelp={onOpenHelp} />
       </View>

@@ -108,7 +108,7 @@ function ProgressOverlay({ progress }: { progress: SharedValue<number> }) {
   return (
     <Animated.View aria-hidden style={[styles.overlay, overlayStyle]}>
       <View className="size-25 items-center justify-center">
-        <View className="absolute inset-0 -rotate-90">
+        <View className="absolute inset-0" style={{ transform: [{ rotate: '-90deg' }] }}>
           <Svg width={100} height={100}>
             <Circle {...RING} stroke={colors.track} />
             <AnimatedCircle
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 14,
+    overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.dangerScrim,
   },

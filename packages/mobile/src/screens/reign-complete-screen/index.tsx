@@ -19,12 +19,14 @@ import { useStore } from 'zustand';
 import { ActionError } from '../../components/action-error';
 import { useClient } from '../../hooks/use-client';
 import { ReignStats } from './reign-stats';
+import { useCountUp } from './use-count-up';
 import { useReignComplete } from './use-reign-complete';
 
 export function ReignCompleteScreen() {
   const { t } = useTranslation(['reignComplete', 'common']);
   const reign = useStore(useClient().reign.store, (state) => state.current);
   const model = useReignComplete();
+  const countUp = useCountUp();
   const isWide = useIsWide();
   const isShort = useIsShort();
   if (!reign?.endedAt) return null;
@@ -68,9 +70,13 @@ export function ReignCompleteScreen() {
             ? t('summaryWithinDay', { songs })
             : t('summary', { songs, days: t('common:dayCount', { count: dayCount }) })}
         </Text>
-        <ReignStats reignNumber={reign.number} />
+        <ReignStats reignNumber={reign.number} fraction={countUp.fraction} />
       </View>
-      <View className="gap-2.5">
+      {/* These buttons appear where Skip was, so an extra tap on Skip must not reach them. */}
+      <View
+        className="gap-2.5"
+        style={{ opacity: countUp.fraction, pointerEvents: countUp.isFinished ? 'auto' : 'none' }}
+      >
         <ActionError errorCode={model.errorCode} />
         <Button
           variant="accent"

@@ -12,7 +12,7 @@ jest.mock('expo-haptics', () => ({
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
-function renderComplete(options?) {
+function renderEntrance(options?) {
   const current = {
     number: 3,
     startedAt: '2026-07-01T00:00:00.000Z',
@@ -21,6 +21,12 @@ function renderComplete(options?) {
     totalEntryCount: 4812,
   };
   return renderScreen(<ReignCompleteScreen />, { reign: { current }, ...options });
+}
+
+async function renderComplete(options?) {
+  const result = await renderEntrance(options);
+  await act(() => jest.advanceTimersByTime(2_000));
+  return result;
 }
 
 beforeEach(() => {
@@ -41,8 +47,6 @@ test('the numbers count up to the counts of this reign alone', async () => {
     sentences: { sentences, pardons: new Map([['i.1', { reignNumber: 3 }]]) },
   });
 
-  await act(() => jest.advanceTimersByTime(2_000));
-
   expect(screen.getByLabelText('Banished: 4')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pardoned: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ruthless: 80%')).toBeOnTheScreen();
@@ -51,9 +55,15 @@ test('the numbers count up to the counts of this reign alone', async () => {
 test('the success haptic plays once', async () => {
   await renderComplete();
 
-  await act(() => jest.advanceTimersByTime(2_000));
-
   expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a tap during the entrance does not begin the next reign', async () => {
+  const { client } = await renderEntrance();
+
+  await pressButton('Begin next reign');
+
+  expect(client.reign.beginNextReign).not.toHaveBeenCalled();
 });
 
 test('a free listener begins the next reign only after unlocking', async () => {

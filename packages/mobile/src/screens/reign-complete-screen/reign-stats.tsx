@@ -6,16 +6,20 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useClient } from '../../hooks/use-client';
 import { formatNumber, formatPercent } from '../../i18n/format';
-import { useCountUp } from './use-count-up';
 
-export function ReignStats({ reignNumber }: { reignNumber: number }) {
+interface ReignStatsProps {
+  reignNumber: number;
+  /** The part of each value to show, from 0 to 1. */
+  fraction: number;
+}
+
+export function ReignStats({ reignNumber, fraction }: ReignStatsProps) {
   const { t } = useTranslation('reignComplete');
   const counts = useStore(
     useClient().sentences.store,
     useShallow((state) => countSongs(state, reignNumber)),
   );
   const percent = getBanishedPercent(counts);
-  const fraction = useCountUp();
   const scaleValue = (value: number) => Math.round(value * fraction);
 
   return (

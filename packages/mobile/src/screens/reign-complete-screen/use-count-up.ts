@@ -4,9 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 const STEP_COUNT = 30;
 const STEP_MS = 40;
 
-/** Returns a fraction that eases from 0 to 1 after mounting. With reduced motion it is 1. */
-export function useCountUp(): number {
-  const [stepIndex, setStepIndex] = useState(useReducedMotion() ? STEP_COUNT : 0);
+/** `fraction` eases from 0 to 1 after mounting. With reduced motion it is always 1. */
+export function useCountUp(): { fraction: number; isFinished: boolean } {
+  const isMotionReduced = useReducedMotion();
+  const [stepIndex, setStepIndex] = useState(0);
   const isFinished = stepIndex === STEP_COUNT;
 
   useEffect(() => {
@@ -16,5 +17,5 @@ export function useCountUp(): number {
     return () => clearInterval(timer);
   }, [isFinished]);
 
-  return 1 - (1 - stepIndex / STEP_COUNT) ** 3;
+  return { fraction: isMotionReduced ? 1 : 1 - (1 - stepIndex / STEP_COUNT) ** 3, isFinished };
 }
