@@ -12,7 +12,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Even when headless, Chromium spends a renderer per window on its address bar's popups.
+      args: ['--disable-gpu', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+    },
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

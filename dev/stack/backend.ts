@@ -43,6 +43,11 @@ export async function startBackend(
     },
     onLine: onApiLine,
   });
-  await startMockServer({ host, port: getPort(basePort, 'music'), defaultLibrary });
+  await startMockServer({
+    host,
+    port: getPort(basePort, 'music'),
+    defaultLibrary,
+    links: [{ label: 'Development panel', url: `${urls.phoneUrl}/dev/` }],
+  });
   await waitUntilResponding(`${urls.apiUrl}/health`);
 }
