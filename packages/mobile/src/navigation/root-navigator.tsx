@@ -10,7 +10,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { MiniPlayer } from '../components/player/mini-player';
 import { ScanConfirmationSheet } from '../components/scan-confirmation-sheet';
@@ -32,7 +32,7 @@ import { Sidebar } from './sidebar';
 import { TabNavigator } from './tab-navigator';
 
 // Already on for phones. In a browser, it takes hidden tabs out of the keyboard's focus order.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
