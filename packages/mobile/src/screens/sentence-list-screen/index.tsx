@@ -5,6 +5,7 @@ import {
   ScreenHeader,
   SegmentedControl,
   StatusView,
+  useIsShort,
   useIsWide,
 } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ const STATES: readonly SentenceState[] = ['awaiting', 'struck', 'spared'];
 export function SentenceListScreen() {
   const { t } = useTranslation('sentenceList');
   const openShareCard = useOpenShareCard();
+  const isShort = useIsShort();
   const isWide = useIsWide();
   const screen = useSentenceListScreen();
   const { query, selectedState, sentencesByState } = screen;
@@ -87,7 +89,7 @@ export function SentenceListScreen() {
           />
         </View>
       }
-      footer={hasWarrantButton && !isWide && <WarrantButton size="regular" />}
+      footer={hasWarrantButton && !isWide && <WarrantButton size={isShort ? 'small' : 'regular'} />}
     >
       {hasRows ? (
         <SentenceList

@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/use-now';
 import { ListNotices } from './list-notices';
 import { isSentenceChange } from './sentence-status';
 import { SentenceListItem } from './sentence-list-item';
+import { useHasLayout } from './use-has-layout';
 
 interface SentenceListProps {
   sentences: readonly SentenceRow[];
@@ -23,6 +24,7 @@ function indexByLibraryId(changes: readonly FailedChange[]): Map<string, FailedC
 }
 
 export function SentenceList({ sentences, query, onSelect, onRevoke }: SentenceListProps) {
+  const hasLayout = useHasLayout();
   const now = useNow();
   const listRef = useRef<FlashListRef<SentenceRow>>(null);
   const [swipedSentenceId, setSwipedSentenceId] = useState<string | null>(null);
@@ -33,6 +35,9 @@ export function SentenceList({ sentences, query, onSelect, onRevoke }: SentenceL
   );
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+
+  // If rows measure 0, FlashList renders every one of them to fill the viewport.
+  if (!hasLayout) return null;
 
   return (
     <FlashList
