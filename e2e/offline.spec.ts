@@ -6,6 +6,11 @@ import { devApi } from './support/test-account';
 
 test.use({ libraryOptions: { songCount: 8 } });
 
+// Airplane mode can close the update socket while it is still connecting.
+test.beforeEach(({ consoleMonitor }) =>
+  consoleMonitor.allowMessage(/WebSocket is closed before the connection is established/),
+);
+
 async function downloadSongs(library, count) {
   const libraryIds = (await library.listSongs({ limit: count })).map((song) => song.libraryId);
   await library.updateSettings({ downloadedLibraryIds: libraryIds });

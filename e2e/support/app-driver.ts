@@ -91,6 +91,10 @@ export class AppDriver {
   async play(): Promise<void> {
     await this.getButton('Play').click();
     await expect(this.getButton('Pause')).toBeVisible();
+    // The button changes while the song is still loading.
+    await expect
+      .poll(() => this.page.evaluate(() => window.simulator.player.getState()))
+      .toMatchObject({ status: 'playing' });
   }
 
   /** Skips `count` songs, and returns them in order. */
