@@ -7,6 +7,7 @@ export class ClientLifecycle {
   private readonly subscriptions: Unsubscribe[] = [];
   private readonly libraryTask = new CoalescedTask(() => this.checkLibrary());
   private isOnline = true;
+  private isStarted = false;
   private hasLibraryCheckStarted = false;
 
   constructor(
@@ -15,23 +16,47 @@ export class ClientLifecycle {
     private readonly logError: (error: unknown) => void,
   ) {}
 
+  /** Call before the first screen, so that playback knows it is offline before the first Play. */
+  watchConnectivity(): void {
+    this.subscriptions.push(
+      this.ports.device.subscribeToConnectivity((isOnline) =>
+        this.handleConnectivityChange(isOnline),
+      ),
+    );
+  }
+
   /** Call once the stored state has loaded. */
   start(): void {
-    const { account, purchases, musicAccess, reign, library, playlists, sync } = this.services;
+    this.isStarted = true;
+    const { account, purchases, musicAccess, reign, library, playlists, sentences, sync } =
+      this.services;
     const { device } = this.ports;
     purchases?.start();
     this.runInBackground(playlists.start());
     this.subscriptions.push(
       musicAccess.watchSubscription(this.logError),
       musicAccess.store.subscribe(() => this.handleAccessChange()),
+      // MusicKit JS has no subscription event, and reports a revoked token as this failure too.
+      this.services.playback.store.subscribe(({ notice }, previous) => {
+        if (notice === 'subscriptionRequired' && notice !== previous.notice) {
+          this.runInBackground(musicAccess.checkAccess());
+        }
+      }),
       reign.store.subscribe(() => sync.scheduleSend()),
       library.store.subscribe((state, previous) => {
         if (state.lastScan !== previous.lastScan) this.requestLibraryCheck();
       }),
+      sentences.store.subscribe(({ banishedLibraryIds }, previous) => {
+        const hasNewSentence =
+          banishedLibraryIds !== previous.banishedLibraryIds &&
+          [...banishedLibraryIds].some((id) => !previous.banishedLibraryIds.has(id));
+        if (hasNewSentence && this.canCheckLibrary()) {
+          this.runInBackground(this.services.sentenceChecker.checkDuplicates());
+        }
+      }),
       account.store.subscribe((state, previous) => {
         if (state.account.isUnlocked !== previous.account.isUnlocked) this.handleUnlockChange();
       }),
-      device.subscribeToConnectivity((isOnline) => this.handleConnectivityChange(isOnline)),
       device.subscribeToForeground((isForeground) => {
         if (isForeground) this.catchUp();
         else this.runInBackground(this.saveProgress());
@@ -59,9 +84,9 @@ export class ClientLifecycle {
     const { purchases, musicAccess, playback, sync, liveUpdates } = this.services;
     this.runInBackground(playback.refresh());
     this.runInBackground(musicAccess.checkAccess().then(() => this.resumeMusicRequests()));
+    void sync.syncNow();
     if (!this.isOnline) return;
     liveUpdates.connect();
-    void sync.syncNow();
     purchases?.resumePurchases();
   }
 
@@ -91,22 +116,27 @@ export class ClientLifecycle {
     this.isOnline = isOnline;
     sync.setOnline(isOnline);
     this.runInBackground(playback.handleConnectivityChange(isOnline));
-    if (isOnline) this.catchUp();
-    else liveUpdates.disconnect();
+    if (!isOnline) liveUpdates.disconnect();
+    else if (this.isStarted) this.catchUp();
   }
 
   private requestLibraryCheck(): void {
     this.runInBackground(this.libraryTask.run());
   }
 
-  private async checkLibrary(): Promise<void> {
-    const { musicAccess, library, sentenceChecker, sync } = this.services;
-    const isReady =
+  private canCheckLibrary(): boolean {
+    const { musicAccess, sync } = this.services;
+    return (
       this.ports.clientType === 'phone' &&
       this.isOnline &&
       musicAccess.status === 'granted' &&
-      sync.store.getState().hasServerState;
-    if (!isReady) return;
+      sync.store.getState().hasServerState
+    );
+  }
+
+  private async checkLibrary(): Promise<void> {
+    const { library, sentenceChecker } = this.services;
+    if (!this.canCheckLibrary()) return;
     this.hasLibraryCheckStarted = true;
     // A scan can take minutes, and the next check of the sentences must not wait for it.
     this.runInBackground(library.scanIfDue());

@@ -129,7 +129,6 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     clock,
     getRandomBytes,
     getAccount: account.getAccount,
-    hasDuplicate: (song) => library.hasDuplicate(song),
     skipSong: (libraryId, banish) => playback.skipSong(libraryId, banish),
     waitUntilLoaded,
     onChange: () => {

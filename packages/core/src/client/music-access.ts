@@ -63,6 +63,7 @@ export class MusicAccess implements MusicAccessApi {
       return getSubscriptionStatus(await this.music.getSubscription());
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
+      if (error.code === 'music_unauthorized') return 'notDetermined';
       return AUTHORIZED_STATUSES.includes(this.status) ? this.status : 'unreachable';
     }
   }

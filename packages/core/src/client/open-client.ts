@@ -81,6 +81,7 @@ export async function openClient(
 
   const lifecycle = new ClientLifecycle(services, ports, logError);
   const loading = loadStoredState(services);
+  lifecycle.watchConnectivity();
   loading.then(() => signal.aborted || lifecycle.start()).catch(logError);
 
   return {

@@ -82,12 +82,14 @@ export class LibraryService implements LibraryApi {
     ]);
   }
 
-  /** Whether another song has the same details. Null without a complete local copy. */
-  async hasDuplicate(song: SongDetails): Promise<boolean | null> {
-    return (await this.findDuplicatedIds([song]))?.has(song.libraryId) ?? null;
+  /** Whether the copy has every song that was added to the library. Costs one request. */
+  async isCopyCurrent(): Promise<boolean> {
+    const { newestLibraryId } = await this.options.appleMusic.getChangeMarker('interactive');
+    if (!this.copy || newestLibraryId === null) return false;
+    return (await this.copy.songs.readSongs([newestLibraryId])).length > 0;
   }
 
-  /** `hasDuplicate` for many songs. An unfinished scan means that the copy may lack new songs. */
+  /** Returns those `songs` whose details another song has. Null without a complete local copy. */
   async findDuplicatedIds(songs: readonly SongDetails[]): Promise<Set<string> | null> {
     const { copy } = this;
     if (!copy?.record.appliedScan || copy.record.checkpoint) return null;

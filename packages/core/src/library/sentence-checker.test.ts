@@ -222,6 +222,18 @@ describe('duplicates', () => {
     expect(observations).toEqual([{ sentenceId: 'sentence-0', hasDuplicate: false }]);
   });
 
+  test('an unchecked row gets no answer while the library has an unscanned song', async () => {
+    const { library, rows, observations, checkSentences } = await setUp({
+      rowCount: 1,
+      getChanges: () => ({ hasDuplicate: null }),
+    });
+    library.addSong({ ...rows[0], libraryId: 'i.copy' });
+
+    await checkSentences();
+
+    expect(observations).toEqual([]);
+  });
+
   test('a scan that finds a new copy of a song changes that row alone', async () => {
     const { clock, library, rows, observations, checkSentences, scanLibrary } = await setUp();
     await checkSentences();

@@ -46,6 +46,7 @@ function isDayOld(time: string | null, now: number): boolean {
 
 /** Compares the register with the Apple Music library, and reports what the server has to change. */
 export class SentenceChecker {
+  private readonly duplicateTask = new CoalescedTask(() => this.reportDuplicates());
   private readonly task = new CoalescedTask(async () => {
     await this.checkDuplicates();
     await this.checkPresence();
@@ -64,7 +65,11 @@ export class SentenceChecker {
   }
 
   /** Checks the rows that have no answer yet, and all awaiting rows once after each scan. */
-  private async checkDuplicates(): Promise<void> {
+  checkDuplicates(): Promise<void> {
+    return this.duplicateTask.run();
+  }
+
+  private async reportDuplicates(): Promise<void> {
     const { library, records, clock, getSentences } = this.options;
     const scanCompletedAt = library.store.getState().lastScan?.completedAt;
     if (scanCompletedAt === undefined) return;
@@ -73,9 +78,11 @@ export class SentenceChecker {
     const lastCheck =
       stored === null ? null : parseRecord(duplicateCheckSchema, stored, DUPLICATE_KEY);
     const isNewScan = lastCheck?.scanCompletedAt !== scanCompletedAt;
-    const rows = getSentences().filter(
-      (row) => row.state === 'awaiting' && (isNewScan || row.hasDuplicate === null),
-    );
+    const awaitingRows = getSentences().filter((row) => row.state === 'awaiting');
+    // A duplicate that was added since the scan would look like the banished song to the Mac.
+    const canAnswer =
+      awaitingRows.some((row) => row.hasDuplicate === null) && (await library.isCopyCurrent());
+    const rows = awaitingRows.filter((row) => (row.hasDuplicate === null ? canAnswer : isNewScan));
     const duplicatedIds = await library.findDuplicatedIds(rows);
     if (!duplicatedIds) return;
 

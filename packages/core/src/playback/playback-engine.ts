@@ -7,7 +7,7 @@ import type { PlayerQueue } from './player-queue';
 import { MAX_UPCOMING_COUNT, type QueuePlanner } from './queue-planner';
 import type { PlaybackNotice } from './types';
 
-const CONSUMPTION_OFFSET_MS = 30_000;
+export const CONSUMPTION_OFFSET_MS = 30_000;
 const MAX_CONSECUTIVE_FAILURES = 3;
 /** An offset this far past where playback started shows that audio really played. */
 const MIN_PROGRESS_MS = 1_000;

@@ -4,7 +4,11 @@ import type { RemotePlayback } from '../api/generated';
 import { CoalescedTask, TaskQueue } from '../async';
 import type { MusicPort, PlayerEvent, Unsubscribe } from '../ports';
 import { getLibraryId, type ReignMergeResult } from '../reign';
-import { PlaybackEngine, type PlaybackEngineOptions } from './playback-engine';
+import {
+  CONSUMPTION_OFFSET_MS,
+  PlaybackEngine,
+  type PlaybackEngineOptions,
+} from './playback-engine';
 import type { PlaybackApi, PlaybackProgress, PlaybackState } from './types';
 
 /** A client that closes while playing never says so, and "Playing on…" must not stay forever. */
@@ -120,7 +124,7 @@ export class PlaybackService implements PlaybackApi {
    * merge never interrupts the playing song.
    */
   applyRemoteState(remote: RemotePlayback | null, merge: ReignMergeResult): Promise<void> {
-    const { nowPlaying, reign } = this.options;
+    const { nowPlaying } = this.options;
     const hadEntry = nowPlaying.entryId !== null;
     const foreign = remote && !remote.isOwnSession ? remote : null;
     const pointer = hadEntry ? foreign : remote;
@@ -130,7 +134,7 @@ export class PlaybackService implements PlaybackApi {
       if (nowPlaying.isActive) return;
       if (foreign) this.showRemoteClient(foreign);
 
-      if (pointer && reign.isResumable(pointer.entryId)) {
+      if (pointer && this.canFollow(pointer)) {
         await this.engine.moveTo(pointer.entryId, pointer.offsetMs);
         nowPlaying.discardUnsentChange();
       } else if (merge.isReplaced || merge.consumedEntryIds.includes(nowPlaying.entryId ?? '')) {
@@ -138,6 +142,13 @@ export class PlaybackService implements PlaybackApi {
       }
       if (isTakeOver) nowPlaying.discardUnsentChange();
     });
+  }
+
+  /** A consumed entry at an early offset was skipped or finished after that offset was reported. */
+  private canFollow({ entryId, offsetMs }: RemotePlayback): boolean {
+    const { reign } = this.options;
+    const isOutdated = reign.order.isConsumed(entryId) && offsetMs < CONSUMPTION_OFFSET_MS;
+    return reign.isResumable(entryId) && !isOutdated;
   }
 
   private showRemoteClient({ isPlaying, clientType }: RemotePlayback): void {

@@ -159,7 +159,7 @@ export class LocalReign {
     this.unavailable.set({
       libraryIds: [...new Set([...previousIds, ...libraryIds])],
       unsent: {
-        libraryIds: [...(unsent?.libraryIds ?? []), ...libraryIds],
+        libraryIds: [...new Set([...(unsent?.libraryIds ?? []), ...libraryIds])],
         isReplacement: unsent?.isReplacement ?? false,
       },
     });

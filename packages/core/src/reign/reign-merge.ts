@@ -49,10 +49,11 @@ export async function prepareReignMerge(
     };
   }
 
-  // This device is ahead. It keeps its reign, and learns only of songs that others discovered.
+  // This device is ahead. It keeps its reign, and learns only of changes to the library.
   return (isEligibilityChanged) => {
     mergeHeader();
-    if (isEligibilityChanged) reign.rebuildOrder();
+    if (remote?.unavailableLibraryIds?.length) reign.markUnavailable(remote.unavailableLibraryIds);
+    else if (isEligibilityChanged) reign.rebuildOrder();
     reign.insertMissingSongs(remote ? listRemoteLibraryIds(remote) : []);
     return { isReplaced: false, consumedEntryIds: [] };
   };
@@ -78,7 +79,10 @@ async function prepareAdoption(
       { id, number, startedAt, endedAt: null, baseSongCount: baseOrder.length },
       new ReignOrder(baseOrder),
     );
-    reign.unavailable.set({ libraryIds: [], unsent: null });
+    // The device that shuffled this reign cannot have known of the unsent unavailable songs.
+    const libraryIds = reign.unavailable.get().unsent?.libraryIds ?? [];
+    const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: false } : null;
+    reign.unavailable.set({ libraryIds, unsent });
     mergeEvents(reign, remote, true);
     reign.addConsumedEvents(ownPlays);
     reign.insertMissingSongs(undiscoveredIds);

@@ -2,9 +2,7 @@ import { CoalescedTask, RetryTimer } from '../async';
 import { getErrorCode } from '../errors';
 import type { ClockPort } from '../ports';
 import type { RecordWriter } from '../storage';
-import type { SentenceRepository } from './sentence-repository';
-
-type Rating = 1 | -1 | null;
+import type { Rating, SentenceRepository } from './sentence-repository';
 
 interface RatingWriterOptions {
   repository: SentenceRepository;
@@ -40,7 +38,7 @@ export class RatingWriter {
     const { repository, writer, setRating } = this.options;
     for (const libraryId of [...repository.staleRatingIds]) {
       if (this.isStopped) return;
-      const rating = this.getRating(libraryId);
+      const rating = repository.getRating(libraryId);
       try {
         if (!this.isStruck(libraryId)) await setRating(libraryId, rating);
       } catch (error) {
@@ -52,16 +50,11 @@ export class RatingWriter {
         if (getErrorCode(error) === 'unexpected') throw error;
         return;
       }
-      if (this.getRating(libraryId) === rating) repository.markRatingWritten(libraryId);
+      if (repository.getRating(libraryId) === rating)
+        repository.markRatingWritten(libraryId, rating);
       await writer.commit();
     }
     this.retryTimer.reset();
-  }
-
-  private getRating(libraryId: string): Rating {
-    const { banishedLibraryIds, pardons } = this.options.repository.store.getState();
-    if (banishedLibraryIds.has(libraryId)) return -1;
-    return pardons.has(libraryId) ? 1 : null;
   }
 
   /** Rating a deleted song could add it back to the library. */

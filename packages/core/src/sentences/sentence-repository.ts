@@ -9,7 +9,10 @@ import type { SentenceRow, SentenceStoreState } from './types';
 
 const SENTENCE_COLLECTION = 'sentences';
 const PARDON_COLLECTION = 'pardons';
+/** By library ID: an empty string if the rating is stale, or else the one that was written. */
 export const RATING_COLLECTION = 'ratings';
+
+export type Rating = 1 | -1 | null;
 
 /**
  * Stores the server's sentences and pardons, the outbox, and the songs whose Apple Music rating is
@@ -23,6 +26,7 @@ export class SentenceRepository {
   readonly outbox: Outbox;
   /** In the order in which their ratings are written. */
   readonly staleRatingIds = new Set<string>();
+  private readonly writtenRatings = new Map<string, string>();
   private readonly sentences = new Map<string, SentenceRow>();
   private readonly pardons = new Map<string, Pardon>();
   private outboxLibraryIds: ReadonlySet<string> = new Set();
@@ -39,8 +43,9 @@ export class SentenceRepository {
     for (const pardon of await readParsedCollection(records, PARDON_COLLECTION, pardonSchema)) {
       this.pardons.set(pardon.libraryId, pardon);
     }
-    for (const { key } of await records.readCollection(RATING_COLLECTION)) {
-      this.staleRatingIds.add(key);
+    for (const { key, value } of await records.readCollection(RATING_COLLECTION)) {
+      if (value === '') this.staleRatingIds.add(key);
+      else this.writtenRatings.set(key, value);
     }
     await this.outbox.load();
     this.publishState();
@@ -74,17 +79,27 @@ export class SentenceRepository {
     for (const { change } of acceptedItems) {
       if (change.type === 'revokeSentence') this.markRatingStale(change.libraryId);
     }
-    return this.publishState() || hasRevocation;
+    const isBanishedSetChanged = this.publishState();
+    this.markOutdatedRatings();
+    return isBanishedSetChanged || hasRevocation;
+  }
+
+  getRating(libraryId: string): Rating {
+    const { banishedLibraryIds, pardons } = this.store.getState();
+    if (banishedLibraryIds.has(libraryId)) return -1;
+    return pardons.has(libraryId) ? 1 : null;
   }
 
   markRatingStale(libraryId: string): void {
     this.staleRatingIds.add(libraryId);
+    this.writtenRatings.delete(libraryId);
     this.database.writer.put(RATING_COLLECTION, libraryId, '');
   }
 
-  markRatingWritten(libraryId: string): void {
+  markRatingWritten(libraryId: string, rating: Rating): void {
     this.staleRatingIds.delete(libraryId);
-    this.database.writer.delete(RATING_COLLECTION, libraryId);
+    this.writtenRatings.set(libraryId, String(rating));
+    this.database.writer.put(RATING_COLLECTION, libraryId, String(rating));
     this.store.setState({ pendingLibraryIds: this.getPendingLibraryIds() });
   }
 
@@ -101,6 +116,13 @@ export class SentenceRepository {
       previousIds.size !== state.banishedLibraryIds.size ||
       [...previousIds].some((libraryId) => !state.banishedLibraryIds.has(libraryId))
     );
+  }
+
+  /** This device's rating may have reached Apple after that of a device whose decision prevailed. */
+  private markOutdatedRatings(): void {
+    for (const [libraryId, rating] of this.writtenRatings) {
+      if (rating !== String(this.getRating(libraryId))) this.markRatingStale(libraryId);
+    }
   }
 
   private getPendingLibraryIds(): Set<string> {

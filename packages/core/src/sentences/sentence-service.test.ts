@@ -57,6 +57,16 @@ describe('createSentence', () => {
     expect(phone.library.getRatings()).toEqual({ [libraryId]: -1 });
   });
 
+  test('is followed by a check for duplicates', async () => {
+    const phone = await createTestPhone();
+    phone.server.isReachable = false;
+
+    await phone.client.sentences.createSentence(phone.currentSong);
+    await phone.settle(1_000);
+
+    expect(phone.sentenceState.sentences).toMatchObject([{ hasDuplicate: false }]);
+  });
+
   test('removes a pardon', async () => {
     const phone = await createTestPhone();
     await phone.setOnline(false);
@@ -236,6 +246,19 @@ describe('a rating', () => {
     await phone.settle(64_000);
 
     expect(phone.library.getRatings()).toEqual({ [song.libraryId]: 1 });
+  });
+
+  test("is written again when another device's decision prevails", async () => {
+    const phone = await createTestPhone();
+    const song = phone.currentSong;
+    phone.server.isReachable = false;
+    await phone.client.sentences.createPardon(song);
+    await phone.settle();
+    phone.server.isReachable = true;
+
+    await phone.receiveState({ sentences: [buildSentence(song)] });
+
+    expect(phone.library.getRatings()).toEqual({ [song.libraryId]: -1 });
   });
 
   test('follows the last of several rapid toggles', async () => {

@@ -19,7 +19,6 @@ interface SentenceServiceOptions {
   clock: ClockPort;
   getRandomBytes: RandomByteSource;
   getAccount(): Account;
-  hasDuplicate(song: SongDetails): Promise<boolean | null>;
   skipSong(libraryId: string, banish: () => void): Promise<void>;
   waitUntilLoaded(): Promise<void>;
   /** Called when the outbox or the rating queue has something new. */
@@ -40,7 +39,6 @@ export class SentenceService implements SentenceApi {
     const { libraryId, title, artist, album, durationMs, trackNumber, discNumber, artworkUrl } =
       song;
     const details = { libraryId, title, artist, album, durationMs, trackNumber, discNumber };
-    const hasDuplicate = await this.options.hasDuplicate(song);
     await skipSong(libraryId, () => {
       if (this.store.getState().banishedLibraryIds.has(libraryId)) return;
       this.addChange({
@@ -51,7 +49,7 @@ export class SentenceService implements SentenceApi {
           id: generateUuid(getRandomBytes),
           sentencedAt: this.getTimestamp(),
           reignNumber: this.getReignNumber(),
-          hasDuplicate,
+          hasDuplicate: null,
         },
       });
       this.publishChanges();

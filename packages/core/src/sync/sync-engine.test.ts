@@ -116,6 +116,15 @@ describe('merging', () => {
     expect(phone.playbackState.libraryId).toBe(phone.baseOrder[10]);
   });
 
+  test('a position at the start of the song that was just skipped is ignored', async () => {
+    const phone = await createTestPhone();
+    await phone.skipSongs(1);
+
+    await phone.receiveReign({ playback: buildPlayback(phone.baseOrder[0]) });
+
+    expect(phone.playbackState.libraryId).toBe(phone.baseOrder[1]);
+  });
+
   test('the playing song is not interrupted', async () => {
     const phone = await createTestPhone();
     await phone.client.playback.play();
@@ -157,6 +166,30 @@ describe('merging', () => {
     await phone.receiveReign({ id: 'other', number: 2, baseOrder: phone.baseOrder.slice(1) });
 
     expect(phone.counter).toBe('0/50');
+  });
+
+  test('a later reign loses the songs whose deletion this phone has not sent', async () => {
+    const phone = await createTestPhone();
+    phone.server.refuseRoute('PUT /reign', 503, 'service_unavailable');
+    phone.library.deleteSong(phone.baseOrder[7]);
+    await phone.clock.advanceUntilSettled(phone.client.library.scanLibrary());
+
+    await phone.receiveReign({ id: 'other', number: 2, baseOrder: phone.baseOrder });
+
+    expect(phone.counter).toBe('0/49');
+  });
+
+  test('a reign that began offline loses the songs that left the one before', async () => {
+    const phone = await createTestPhone(3);
+    await phone.setOnline(false);
+    await phone.skipSongs(3);
+    await phone.client.reign.beginNextReign();
+    const unavailableLibraryIds = [phone.baseOrder[0]];
+    phone.server.queueState({ reign: { ...phone.server.getReign(), unavailableLibraryIds } });
+
+    await phone.setOnline(true);
+
+    expect(phone.counter).toBe('0/2');
   });
 
   test('no reign is created before the server has answered once', async () => {
