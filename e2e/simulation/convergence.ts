@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+
+import { PLAYLIST_NAMES, type RegnalClient } from '@regnal/core';
+import type { State } from '@regnal/core/api';
+
+import { ListenerActions, openActions } from './listener-actions';
+import type { ListenerDevice } from './listener-device';
+import { openQueue } from './mac-actions';
+import { getSongId } from './play-oracle';
+import type { Simulation } from './simulation';
+import type { World } from './world';
+
+/** Longer than the longest backoff, and than a phone waits for a new playlist to appear. */
+const RECOVERY_TIME_MS = 8 * 60_000;
+
+/** Ends every fault, lets the clients recover, and compares them with the server and Apple Music. */
+export async function checkConvergence(simulation: Simulation): Promise<void> {
+  const { world, devices, plays, decisions, unlock } = simulation;
+  await endFaults(simulation);
+  const state = await simulation.network.readServerState();
+  world.checkEqual(state.account.isUnlocked, unlock.isPaid, 'Unlock');
+  plays.checkStoredPlays(
+    state,
+    devices.filter((device) => canUploadReign(device, state)),
+  );
+  decisions.checkFinalState(state);
+  checkAppleMusic(world, state);
+  for (const device of devices) checkClient(world, device, state);
+  if (world.violations.length === 0) await checkRemainingSongs(simulation, state);
+}
+
+async function endFaults(simulation: Simulation): Promise<void> {
+  const { world, devices, phones, mac, mainPhone } = simulation;
+  const forEachDevice = async (act: (actions: ListenerActions) => Promise<unknown>) => {
+    for (const device of devices) await act(await requireActions(simulation, device));
+  };
+  world.logAction('faults end');
+  world.library.clearFaults();
+  mac.link.faultRate = 0;
+  for (const device of devices) {
+    if (device.process) device.process.writesUntilCrash = Infinity;
+    device.link.faultRate = 0;
+    device.setOnline(true);
+  }
+  await world.scheduler.advance(15_000);
+  await forEachDevice((actions) => actions.pause());
+  if (world.rollChance(0.5)) await forEachDevice((actions) => actions.purchase(0));
+  if (mac.isPaired) await openQueue(simulation);
+  mac.process?.kill();
+  await world.scheduler.advance(RECOVERY_TIME_MS);
+
+  await forEachDevice((actions) => actions.resolveFailedChanges(0));
+  if (simulation.hasUnscannedEdits) {
+    await (await requireActions(simulation, mainPhone)).scanLibrary();
+  }
+  // A phone looks for deleted songs when it returns to the foreground.
+  for (const phone of phones) await phone.lockScreen();
+  await forEachDevice(() => Promise.resolve());
+  await world.scheduler.advance(RECOVERY_TIME_MS);
+}
+
+async function requireActions(simulation: Simulation, device: ListenerDevice) {
+  // A suspended phone learns that its session has expired only after it is unlocked.
+  await device.openApp();
+  await simulation.world.scheduler.advance(1_000);
+  const actions = await openActions(simulation, device);
+  assert(actions, `${device.name} cannot sign in.`);
+  return actions;
+}
+
+function requireClient({ client, name }: ListenerDevice): RegnalClient {
+  assert(client, `${name} is not signed in.`);
+  return client;
+}
+
+function listSongIds(rows: readonly { libraryId: string }[]): string[] {
+  return rows.map(({ libraryId }) => libraryId).sort();
+}
+
+function checkAppleMusic(world: World, { sentences, pardons }: State): void {
+  const { library } = world;
+  const isInLibrary = ({ libraryId }: { libraryId: string }) =>
+    library.getSongs([libraryId]).length > 0;
+  const awaitingRows = sentences.filter(({ state }) => state === 'awaiting');
+  const expectedIds = {
+    banished: listSongIds(awaitingRows.filter(isInLibrary)),
+    pardoned: listSongIds(pardons.filter((pardon) => !pardon.isDeleted && isInLibrary(pardon))),
+  };
+  world.checkEqual(listSongIds(awaitingRows), expectedIds.banished, 'Awaiting songs');
+  const struckRows = sentences.filter((row) => row.state === 'struck' && isInLibrary(row));
+  world.checkEqual(listSongIds(struckRows), [], 'Struck songs in the library');
+
+  const ratings = Object.entries(library.getRatings());
+  for (const [kind, rating] of [['banished', -1] as const, ['pardoned', 1] as const]) {
+    const ratedIds = ratings.filter(([, value]) => value === rating).map(([songId]) => songId);
+    world.checkEqual(ratedIds.sort(), expectedIds[kind], `Ratings of ${kind} songs`);
+    const entries = library
+      .listPlaylists()
+      .filter(({ name }) => name === PLAYLIST_NAMES[kind])
+      .flatMap(({ libraryIds }) => libraryIds);
+    world.checkEqual([...new Set(entries)].sort(), expectedIds[kind], `Playlist of ${kind} songs`);
+  }
+}
+
+function checkClient(world: World, device: ListenerDevice, state: State): void {
+  const client = requireClient(device);
+  const check = (subject: string, actual: unknown, expected: unknown): void =>
+    world.checkEqual(actual, expected, `${subject} on ${device.name}`);
+  const formatRows = (rows: State['sentences'] | typeof register.sentences): string[] =>
+    rows.map((row) => `${row.libraryId} ${row.state} ${row.sentInWarrantAt} ${row.id}`).sort();
+
+  const register = client.sentences.store.getState();
+  const { current, pastReigns } = client.reign.store.getState();
+  const sync = client.sync.store.getState();
+  const standingPardons = state.pardons.filter(({ isDeleted }) => !isDeleted);
+  check('Unlock', client.account.store.getState().account.isUnlocked, state.account.isUnlocked);
+  check('Sync status', [sync.status, sync.unsentChangeCount], ['upToDate', 0]);
+  check('Register', formatRows(register.sentences), formatRows(state.sentences));
+  check('Pardons', [...register.pardons.keys()].sort(), listSongIds(standingPardons));
+  check('Pending songs', [...register.pendingLibraryIds], []);
+  check('Pending playlist writes', [...client.playlistStore.getState().writeStatuses], []);
+  if (!canUploadReign(device, state)) return;
+
+  const position = state.reign?.consumedEntryIds.length;
+  const totalEntryCount = position && position + listUnplayedSongIds(world, state).length;
+  check('Reign number', current?.number, state.reign?.number);
+  check('Reign end', Boolean(current?.endedAt), Boolean(state.reign?.endedAt));
+  check('Position', current?.position, position);
+  if (position) check('Total', current?.totalEntryCount, totalEntryCount);
+  check('Past reigns', pastReigns, state.pastReigns);
+}
+
+/** After a refund, a browser keeps its unsent plays, and a phone the next reign that it began. */
+function canUploadReign(device: ListenerDevice, { account }: State): boolean {
+  const { reignErrorCode } = requireClient(device).sync.store.getState();
+  return account.isUnlocked || (device.clientType === 'phone' && reignErrorCode === null);
+}
+
+/** Derives the songs that the reign still owes from the library, the register and the plays. */
+function listUnplayedSongIds(world: World, { reign, sentences }: State): string[] {
+  if (!reign || reign.endedAt) return [];
+  return listSongIds(world.library.listSongs()).filter((songId) => {
+    const rows = sentences.filter(({ libraryId }) => libraryId === songId);
+    const revocationCount = rows.filter((r) => r.revokedInReignNumber === reign.number).length;
+    const entryId = revocationCount === 0 ? songId : `${songId}#${revocationCount}`;
+    const isBanished = rows.some(({ state }) => state !== 'spared');
+    return world.isPlayable(songId) && !isBanished && !reign.consumedEntryIds.includes(entryId);
+  });
+}
+
+/** Cuts each device off from the server, and skips to the end of its reign, or of the next one. */
+async function checkRemainingSongs(simulation: Simulation, state: State): Promise<void> {
+  const { world, network, devices } = simulation;
+  const { reign, account } = state;
+  if (!reign || (reign.endedAt && !account.isUnlocked)) return;
+  const nextReign = { ...reign, number: reign.number + 1, endedAt: null, consumedEntryIds: [] };
+  const expectedIds = listUnplayedSongIds(
+    world,
+    reign.endedAt ? { ...state, reign: nextReign } : state,
+  );
+  const playedIds = reign.endedAt ? [] : reign.consumedEntryIds.map(getSongId);
+  for (const { link } of devices) network.setConnected(link, false);
+
+  const orders: string[][] = [];
+  for (const device of devices.filter((candidate) => canUploadReign(candidate, state))) {
+    const order = await skipToEnd(simulation, device);
+    // The first song may be one that has counted and not yet ended.
+    const isResumed = playedIds.includes(order[0] ?? '') && order.length > expectedIds.length;
+    const actualIds = order.slice(isResumed ? 1 : 0).sort();
+    world.checkEqual(actualIds, expectedIds, `Remaining songs on ${device.name}`);
+    orders.push(order);
+  }
+  if (reign.endedAt) return;
+  // A device stays on its current song when another is inserted before it.
+  const currentIds = orders.map(([songId]) => songId);
+  const upcomingOrders = orders.map((order) => order.filter((id) => !currentIds.includes(id)));
+  for (const order of upcomingOrders) world.checkEqual(order, upcomingOrders[0], 'Order');
+}
+
+async function skipToEnd(simulation: Simulation, device: ListenerDevice): Promise<string[]> {
+  const client = requireClient(device);
+  const actions = new ListenerActions(simulation, device, client);
+  const maxCount = simulation.world.library.getSongCount() * 2;
+  await actions.beginNextReign();
+  const songIds: string[] = [];
+  while (songIds.length < maxCount) {
+    const { libraryId } = client.playback.store.getState();
+    if (libraryId === null || !(await actions.skip())) break;
+    songIds.push(libraryId);
+  }
+  return songIds;
+}
