@@ -36,7 +36,6 @@ function PurchaseButtons({ purchases }: { purchases: PurchaseApi }) {
     void runAction(async () => setOutcome(await purchases[method]()));
   }
 
-  // Buying again would not help a payment that awaits approval or verification.
   const isPaymentInProgress = outcome === 'pending' || outcome === 'unverified';
 
   return (
@@ -62,7 +61,7 @@ function PurchaseButtons({ purchases }: { purchases: PurchaseApi }) {
             variant="accent"
             label={price.status === 'loaded' ? t('buy', { price: price.value }) : t('priceLoading')}
             isLoading={price.status === 'loading' || (isRunning && lastMethod === 'buy')}
-            isDisabled={isPaymentInProgress || (isRunning && lastMethod === 'restore')}
+            isDisabled={outcome === 'unverified' || (isRunning && lastMethod === 'restore')}
             onPress={() => runPurchaseMethod('buy')}
           />
         )}

@@ -40,6 +40,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={isSelected ? 'primary' : 'mutedForeground'}
+                maxFontSizeMultiplier={1.4}
                 className="text-center"
               >
                 {option.label}

@@ -11,7 +11,7 @@ export const unlock = {
     webPlayback: 'Listening in your browser is part of the one-time unlock.',
   },
   benefits: {
-    sentences: 'Banish songs, and have your Mac delete them',
+    sentences: 'Banish songs for your Mac to delete',
     pardons: 'Pardon the ones you love',
     reigns: 'Endless reigns, here and in your browser',
     shareCards: 'Share cards of every reign',
