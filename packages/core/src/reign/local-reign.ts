@@ -167,8 +167,7 @@ export class LocalReign {
   }
 
   /** Queues the whole unavailable set, for a reign that the server does not have. */
-  resendUnavailableSongs(): void {
-    const { libraryIds } = this.unavailable.get();
+  resendUnavailableSongs(libraryIds = this.unavailable.get().libraryIds): void {
     const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: true } : null;
     this.unavailable.set({ libraryIds, unsent });
   }

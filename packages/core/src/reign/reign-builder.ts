@@ -35,7 +35,10 @@ export class ReignBuilder {
         await this.createReign(playableLibraryIds);
         return;
       }
+      // Songs that left during the previous reign stay listed, or a device that is still in that
+      // reign would carry them into this one.
       const missingLibraryIds = reign.getKnownLibraryIds();
+      for (const libraryId of reign.unavailable.get().libraryIds) missingLibraryIds.add(libraryId);
       await yieldToEventLoop();
       await forEachInBatches(playableLibraryIds, (libraryId) =>
         missingLibraryIds.delete(libraryId),
@@ -68,6 +71,8 @@ export class ReignBuilder {
     const excludedLibraryIds = reign.getExcludedLibraryIds();
     const eligibleIds = libraryIds.filter((libraryId) => !excludedLibraryIds.has(libraryId));
     if (eligibleIds.length === 0) return false;
+    const unavailableIds = new Set(reign.unavailable.get().libraryIds);
+    const carriedIds = libraryIds.filter((libraryId) => unavailableIds.has(libraryId));
 
     await yieldToEventLoop();
     const baseOrder = shuffleItems(eligibleIds, getRandomBytes);
@@ -86,7 +91,7 @@ export class ReignBuilder {
       },
       new ReignOrder(baseOrder),
     );
-    reign.resendUnavailableSongs();
+    reign.resendUnavailableSongs(carriedIds);
     reign.rebuildOrder();
     await database.writer.commit();
     await database.storage.chunks.deleteChunksExcept(id);

@@ -215,6 +215,22 @@ describe('a scan', () => {
     expect(await phone.skipSongs(4)).toContain(libraryId);
   });
 
+  test('keeps listing a song that left during the previous reign', async () => {
+    const phone = await createTestPhone(6);
+    const scanLibrary = () => phone.clock.advanceUntilSettled(phone.client.library.scanLibrary());
+    const deletedId = phone.baseOrder[5];
+    phone.library.deleteSong(deletedId);
+    await scanLibrary();
+    await phone.skipSongs(5);
+    await phone.client.reign.beginNextReign();
+
+    await scanLibrary();
+    await phone.settle();
+
+    const updates = phone.server.listRequests('PUT /reign').map(({ body }) => body.unavailable);
+    expect(updates.findLast(Boolean).libraryIds).toEqual([deletedId]);
+  });
+
   test('drops a deleted song from the total', async () => {
     const phone = await createTestPhone();
     phone.library.deleteSong(phone.baseOrder[7]);
