@@ -35,9 +35,10 @@ export class AppDriver {
     return this.page.getByRole('heading', { name, exact: true });
   }
 
-  /** A row's label is its title, artist, state, date and pending mark. */
+  /** A row's label is its title, artist, album in a wide window, state, date and pending mark. */
   getSentenceRow(song: MockSong, stateAndDate: string): Locator {
-    return this.getButton(`${song.title}, ${song.artist}, ${stateAndDate}`);
+    const subtitle = this.clientType === 'web' ? `${song.artist} · ${song.album}` : song.artist;
+    return this.getButton(`${song.title}, ${subtitle}, ${stateAndDate}`);
   }
 
   // Session
