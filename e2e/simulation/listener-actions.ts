@@ -83,14 +83,16 @@ export class ListenerActions {
     );
   }
 
-  async submitWarrant(): Promise<void> {
+  /** Resolves to whether there was anything to send. */
+  async submitWarrant(): Promise<boolean> {
     const { sentences, unsentSentenceIds } = this.register;
     const rows = sentences.filter(({ id }) => unsentSentenceIds.includes(id));
-    if (rows.length === 0) return;
+    if (rows.length === 0) return false;
     const songIds = rows.map(({ libraryId }) => libraryId);
     await this.decide('submitWarrant', songIds, () =>
       this.device.completeAction(this.client.sentences.submitWarrant()),
     );
+    return true;
   }
 
   /** Retries each refused change with probability `retryChance`, and dismisses the others. */

@@ -17,12 +17,9 @@ export async function openQueue(simulation: Simulation): Promise<void> {
   if (companion.store.getState().rows.length === 0) process.kill();
 }
 
-/** Starts the execution and returns, so that the next actions race with it. */
+/** Starts to execute the open queue and returns, so that the next actions race with it. */
 export async function executeQueue(simulation: Simulation): Promise<void> {
   const { mac, world } = simulation;
-  if (!mac.process?.isAlive || mac.companion?.store.getState().phase !== 'review') {
-    await openQueue(simulation);
-  }
   const { companion, process } = mac;
   if (!companion || !process?.isAlive) return;
 
@@ -35,7 +32,7 @@ export async function executeQueue(simulation: Simulation): Promise<void> {
   }
   const musicAppFault = world.rollChance(0.1) ? 'reverted' : 'none';
   world.library.updateSettings({ musicAppFault });
-  if (world.rollChance(0.2)) process.writesUntilCrash = world.random.getInteger(1, 3);
+  if (world.rollChance(0.3)) process.writesUntilCrash = world.random.getInteger(1, 3);
   world.logAction(`mac executes (Music fault: ${musicAppFault})`);
   void companion.executeWarrant(listSelections(companion.store.getState().rows));
 }

@@ -25,47 +25,51 @@ async function editAndScan(simulation: Simulation, device: ListenerDevice): Prom
     await (await openActions(simulation, device))?.scanLibrary();
 }
 
-async function submitAndReview(simulation: Simulation, device: ListenerDevice): Promise<void> {
-  await (await openActions(simulation, device))?.submitWarrant();
-  await simulation.world.scheduler.advance(1_000);
-  if (simulation.world.rollChance(0.5)) await executeQueue(simulation);
-  else await openQueue(simulation);
-}
-
-async function revokeDuringExecution(simulation: Simulation, device: ListenerDevice) {
-  const { random, scheduler } = simulation.world;
+/** Goes from banishing to deleting, often with a revocation before or during the execution. */
+async function sendWarrantToMac(simulation: Simulation, device: ListenerDevice): Promise<void> {
+  const { world, devices } = simulation;
+  const { random, scheduler } = world;
+  const revokeSentence = async (): Promise<void> => {
+    await (await openActions(simulation, random.pickItem(devices)))?.revokeSentence();
+    await scheduler.advance(random.getInteger(0, 1_000));
+  };
+  await (await openActions(simulation, device))?.createSentence();
+  if (!(await (await openActions(simulation, device))?.submitWarrant())) return;
+  await scheduler.advance(1_500);
+  await openQueue(simulation);
+  if (world.rollChance(0.2)) environment.editLibrary(simulation);
+  if (world.rollChance(0.25)) await revokeSentence();
   await executeQueue(simulation);
   await scheduler.advance(random.getInteger(0, 3_000));
-  await (await openActions(simulation, device))?.revokeSentence();
+  if (world.rollChance(0.5)) await revokeSentence();
 }
 
 const WEIGHTED_ACTIONS: [weight: number, Action][] = [
-  [7, inApp((actions) => actions.play())],
-  [2, inApp((actions) => actions.pause())],
-  [6, inApp((actions) => actions.skipSongs(2))],
-  [3, inApp((actions) => actions.skipSongs(12))],
-  [2, inApp((actions) => actions.beginNextReign())],
-  [8, inApp((actions) => actions.createSentence())],
-  [5, inApp((actions) => actions.revokeSentence())],
-  [5, inApp((actions) => actions.togglePardon())],
-  [1, inApp((actions) => actions.submitWarrant())],
-  [1, inApp((actions) => actions.resolveFailedChanges(0.5))],
-  [1, inApp((actions) => actions.scanLibrary())],
-  [3, inApp((actions) => actions.purchase(0.3))],
-  [2, submitAndReview],
-  [2, revokeDuringExecution],
-  [5, editAndScan],
-  [6, environment.wait],
-  [1, environment.skipTime],
-  [4, environment.lockScreen],
-  [8, environment.toggleConnection],
-  [4, environment.changeFaultRate],
-  [4, environment.scheduleCrash],
-  [1, environment.forceQuit],
-  [1, environment.skewClock],
-  [1, environment.expireSessions],
+  [14, inApp((actions) => actions.play())],
+  [4, inApp((actions) => actions.pause())],
+  [12, inApp((actions) => actions.skipSongs(2))],
+  [6, inApp((actions) => actions.skipSongs(12))],
+  [4, inApp((actions) => actions.beginNextReign())],
+  [16, inApp((actions) => actions.createSentence())],
+  [10, inApp((actions) => actions.revokeSentence())],
+  [10, inApp((actions) => actions.togglePardon())],
+  [2, inApp((actions) => actions.submitWarrant())],
+  [2, inApp((actions) => actions.resolveFailedChanges(0.5))],
+  [2, inApp((actions) => actions.scanLibrary())],
+  [6, inApp((actions) => actions.purchase(0.3))],
+  [10, sendWarrantToMac],
+  [10, editAndScan],
+  [12, environment.wait],
+  [2, environment.skipTime],
+  [8, environment.lockScreen],
+  [16, environment.toggleConnection],
+  [8, environment.changeFaultRate],
+  [8, environment.scheduleCrash],
+  [2, environment.forceQuit],
+  [2, environment.skewClock],
+  [2, environment.expireSessions],
   [1, environment.refundPurchase],
-  [1, environment.injectAppleFault],
+  [2, environment.injectAppleFault],
 ];
 
 /** Each schedule leaves some actions out, which makes long runs of the others more likely. */
@@ -80,7 +84,7 @@ async function runSteps(simulation: Simulation): Promise<void> {
   const { random, scheduler } = world;
   if (world.rollChance(0.2)) await environment.scheduleCrash(simulation, mainPhone);
   const firstActions = await openActions(simulation, mainPhone);
-  if (world.rollChance(0.85)) await firstActions?.purchase(0);
+  if (world.rollChance(0.9)) await firstActions?.purchase(0);
 
   const actions = selectActions(world);
   let device = mainPhone;
