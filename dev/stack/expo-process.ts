@@ -12,6 +12,8 @@ export function buildExpoProcess(args: string[], basePort: number): ProcessOptio
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Otherwise Expo downloads a debugger application at startup.
+      EXPO_UNSTABLE_HEADLESS: '1',
       BROWSER: 'none',
     },
     onLine(line) {
