@@ -27,6 +27,7 @@ class MockAppleId:
     def __init__(self, keys: DevKeys) -> None:
         self.is_available = True
         self.key_request_count = 0
+        self.last_redirect_uri: str | None = None
         self.subject_by_refresh_token: dict[str, str] = {}
         self._keys = keys
         self._used_codes: set[str] = set()
@@ -76,7 +77,9 @@ class MockAppleId:
     async def _exchange_code(self, request: Request) -> Response:
         if not self.is_available:
             return Response(status_code=503)
-        code = (await self._read_form(request)).get("code", "")
+        form = await self._read_form(request)
+        self.last_redirect_uri = form.get("redirect_uri")
+        code = form.get("code", "")
         subject = code.partition(":")[2]
         if not subject or code in self._used_codes:
             return JSONResponse({"error": "invalid_grant"}, 400)

@@ -1,6 +1,7 @@
 import jwt
 import pytest
 
+from dev.environment import WEB_APP_URL
 from dev.keys import SERVICES_ID, generate_rsa_key
 from dev.mock_apple_id import KEY_ID
 from tests.support import EMAIL, list_nonempty_tables, read_error
@@ -14,6 +15,18 @@ def post_sign_in(api, body, **overrides):
 
 def test_phone_and_web_sign_in_to_one_account(api):
     assert api.sign_in_with_apple().id == api.sign_in_with_apple(client_id=SERVICES_ID).id
+
+
+def test_web_code_is_exchanged_with_the_return_url(api, apple_id):
+    api.sign_in_with_apple(client_id=SERVICES_ID)
+
+    assert apple_id.last_redirect_uri == f"{WEB_APP_URL}/"
+
+
+def test_phone_code_is_exchanged_without_a_return_url(api, apple_id):
+    api.sign_in_with_apple()
+
+    assert apple_id.last_redirect_uri is None
 
 
 def test_account_needs_no_email(api):

@@ -176,6 +176,16 @@ def test_linked_email_signs_in_to_the_apple_account(api):
     assert api.sign_in(EMAIL).id == client.id
 
 
+def test_revoking_the_session_of_a_linking_token_keeps_the_requester_signed_in(api):
+    client = api.sign_in_with_apple()
+    request_email_link(client)
+    session = read_json(api.verify_latest_link(headers=client.headers))
+
+    api.http.delete("/auth/session", headers={"Authorization": f"Bearer {session['token']}"})
+
+    assert client.request("GET", "/state").status_code == 200
+
+
 def test_linking_token_is_refused_for_anyone_but_the_requester(api):
     other = api.sign_in(OTHER_EMAIL)
     request_email_link(api.sign_in_with_apple())

@@ -44,9 +44,13 @@ class Settings(DatabaseSettings):
     pairing_failures_per_address: PositiveInt = 20
 
     @property
-    def allowed_origins(self) -> list[str]:
+    def web_app_origin(self) -> str:
         web_app_url = urlsplit(self.web_app_url)
-        return self.cors_origins or [f"{web_app_url.scheme}://{web_app_url.netloc}"]
+        return f"{web_app_url.scheme}://{web_app_url.netloc}"
+
+    @property
+    def allowed_origins(self) -> list[str]:
+        return self.cors_origins or [self.web_app_origin]
 
 
 class SmtpSettings(EnvironmentSettings):

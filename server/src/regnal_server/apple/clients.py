@@ -24,7 +24,8 @@ def create_apple_clients(settings: AppleSettings, sign_in_url: str = APPLE_ISSUE
     return AppleClients(
         sign_in=AppleSignInClient(
             sign_in_url,
-            [settings.apple_bundle_id, settings.apple_services_id],
+            settings.apple_bundle_id,
+            settings.apple_services_id,
             load_signing_key(
                 team_id, settings.apple_sign_in_key_id, settings.apple_sign_in_key_file
             ),

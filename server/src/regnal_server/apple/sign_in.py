@@ -27,9 +27,12 @@ class AppleIdentity:
 
 
 class AppleSignInClient:
-    def __init__(self, base_url: str, client_ids: list[str], signing_key: SigningKey) -> None:
+    def __init__(
+        self, base_url: str, bundle_id: str, services_id: str, signing_key: SigningKey
+    ) -> None:
         self._base_url = base_url
-        self._client_ids = client_ids
+        self._bundle_id = bundle_id
+        self._services_id = services_id
         self._signing_key = signing_key
         self._key_client = jwt.PyJWKClient(
             f"{base_url}/auth/keys", lifespan=KEY_CACHE_SECONDS, timeout=TIMEOUT_SECONDS
@@ -43,7 +46,7 @@ class AppleSignInClient:
                 key,
                 algorithms=["RS256"],
                 issuer=APPLE_ISSUER,
-                audience=self._client_ids,
+                audience=[self._bundle_id, self._services_id],
                 # Expiry is checked below, against the application's clock.
                 options={
                     "require": ["sub", "exp", "nonce"],
@@ -70,9 +73,14 @@ class AppleSignInClient:
             expires_at=expires_at,
         )
 
-    async def exchange_code(self, identity: AppleIdentity, code: str, now: datetime) -> str:
+    async def exchange_code(
+        self, identity: AppleIdentity, code: str, web_return_url: str, now: datetime
+    ) -> str:
         """Return the refresh token for the single-use authorization code."""
         form = {"grant_type": "authorization_code", "code": code}
+        # Apple requires `redirect_uri` if the authorization had one, which is only on the web.
+        if identity.client_id == self._services_id:
+            form["redirect_uri"] = web_return_url
         tokens = (await self._post_form("/auth/token", identity.client_id, form, now)).json()
         # This token came straight from Apple over TLS, so its signature adds nothing.
         claims = jwt.decode(tokens["id_token"], options={"verify_signature": False})

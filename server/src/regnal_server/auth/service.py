@@ -68,7 +68,10 @@ async def send_link(
 async def verify_link(
     context: Context, verification: SignInLinkVerification, principal: UserPrincipal | None
 ) -> Session:
-    """A refusal rolls back the deletion, so only a successful request consumes the token."""
+    """A refusal rolls back the deletion, so only a successful request consumes the token.
+
+    The returned session is always new, so a client that keeps its own can revoke this one.
+    """
     link = await context.db.scalar(
         delete(SignInLink)
         .where(SignInLink.token_hash == hash_link_token(verification.token.strip()))
@@ -80,15 +83,14 @@ async def verify_link(
         raise ApiError(ErrorCode.LINK_EXPIRED, "The token has expired.")
     if link.user_id is None:
         user = await find_or_create_email_user(context, link.email)
-        return await create_session(context, user, verification.client_type)
-    if principal is None or principal.user_id != link.user_id:
+    elif principal is not None and principal.user_id == link.user_id:
+        user = await set_email(context, link.user_id, link.email)
+    else:
         raise ApiError(
             ErrorCode.LINK_REQUIRES_SIGN_IN,
             "This token requires the bearer token of the user who requested it.",
         )
-    user = await set_email(context, link.user_id, link.email)
-    await context.db.commit()
-    return build_session(context, user, principal.session_id)
+    return await create_session(context, user, verification.client_type)
 
 
 async def lock_identifier(context: Context, identifier: str) -> None:
@@ -133,7 +135,10 @@ async def sign_in_with_apple(context: Context, credential: AppleSignIn, address:
     identity = await apple.verify_identity_token(
         credential.identity_token, credential.nonce, context.now
     )
-    refresh_token = await apple.exchange_code(identity, credential.authorization_code, context.now)
+    web_return_url = f"{context.services.settings.web_app_origin}/"
+    refresh_token = await apple.exchange_code(
+        identity, credential.authorization_code, web_return_url, context.now
+    )
     await consume_nonce(context, identity)
     user = await find_or_create_apple_user(context, identity)
     await db.merge(
@@ -175,11 +180,7 @@ async def create_session(context: Context, user: User, client_type: ClientType) 
     )
     context.db.add(session)
     await context.db.commit()
-    return build_session(context, user, session.id)
-
-
-def build_session(context: Context, user: User, session_id: UUID) -> Session:
-    token = encode_token(context.services.settings, TokenType.SESSION, session_id)
+    token = encode_token(context.services.settings, TokenType.SESSION, session.id)
     return Session(token=token, account=Account.model_validate(user))
 
 
