@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_SONG_COUNT = 300_000;
+const MAX_SONG_COUNT = 300_000;
 
 const count = z.int().nonnegative();
 

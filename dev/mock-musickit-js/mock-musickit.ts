@@ -26,7 +26,7 @@ const PLAYBACK_STATES: Record<PlaybackStateName, number> = {
   completed: 109,
 };
 
-export class MockMKError extends Error {
+class MockMKError extends Error {
   constructor(readonly errorCode: string) {
     super(errorCode);
   }

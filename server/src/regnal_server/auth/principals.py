@@ -1,4 +1,4 @@
-"""Resolves a bearer token to the session or paired device that it stands for."""
+"""Resolves a bearer token to the session or paired device that it identifies."""
 
 from dataclasses import dataclass
 from datetime import timedelta

@@ -59,7 +59,7 @@ class BodyLimitMiddleware:
         try:
             body = await read_body(Request(scope, receive))
         except ClientDisconnect:
-            # Nothing was processed, and nobody is left to answer.
+            # Nothing was processed, and the closed connection takes no response.
             return
         except ApiError as error:
             await error.to_response()(scope, receive, send)

@@ -1,3 +1,2 @@
 export { createPageEnvironment, type MusicKitEnvironment } from './musickit-environment';
 export { createMusicKitPort, UNSUPPORTED_MUSIC_FEATURES } from './musickit-port';
-export { withTimeout } from './with-timeout';

@@ -54,15 +54,16 @@ export class MusicKitApi {
 
   async sendRequest(request: AppleMusicRequest): Promise<AppleMusicResponse> {
     // Apple would refuse the request, and count it against the quota that all listeners share.
-    if ((await this.session.getAuthorization()) !== 'authorized')
+    if ((await this.session.getAuthorization()) !== 'authorized') {
       return { status: 403, body: null };
+    }
 
     let response = await this.fetchResponse(request, await this.developerTokens.getToken());
     if (response.status === 401) {
       response = await this.fetchResponse(request, await this.developerTokens.renewToken());
     }
     if (response.status === 403) {
-      // A 403 can concern one resource. For the account, it means that the user token is dead,
+      // A 403 can concern one resource. For the account, it means that the user token is revoked,
       // and MusicKit asks the listener again only after that token is deleted.
       if (request === ACCOUNT_REQUEST) await this.session.deleteUserToken();
       else await this.sendRequest(ACCOUNT_REQUEST);

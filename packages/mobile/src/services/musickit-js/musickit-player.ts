@@ -8,6 +8,7 @@ import type {
   Unsubscribe,
 } from '@regnal/core/ports';
 
+import { IDLE_STATE, isActive } from '../player-state';
 import type { MusicKitApi } from './musickit-api';
 import type { MusicKitEnvironment } from './musickit-environment';
 import type { MusicKitSession } from './musickit-session';
@@ -15,8 +16,6 @@ import { getMusicKitErrorCode } from './musickit-types';
 import { PreviewError, SharedPlayer, SongPlayback } from './song-playback';
 
 type FailureReason = Extract<PlayerEvent, { type: 'failure' }>['reason'];
-
-const IDLE_STATE: PlayerState = { status: 'idle', entryId: null, offsetMs: 0 };
 
 function isAutoplayBlocked(error: unknown): boolean {
   return (
@@ -94,13 +93,13 @@ export class MusicKitPlayer implements PlayerPort {
   }
 
   async pause(): Promise<void> {
-    if (!this.isActive()) return;
+    if (!isActive(this.state)) return;
     this.updateState({ status: 'paused' });
     await this.requireCurrent().playback.pause().catch(rejectCommand);
   }
 
   async skipToNext(): Promise<void> {
-    if (!this.moveToNextItem(this.isActive())) {
+    if (!this.moveToNextItem(isActive(this.state))) {
       throw new AppError('playback_failed', 'skipToNext needs a next item');
     }
   }
@@ -111,7 +110,7 @@ export class MusicKitPlayer implements PlayerPort {
       await playback.seekTo(offsetMs).catch(rejectCommand);
       if (playback === this.current?.playback) this.updateState({ offsetMs });
     } else {
-      this.moveToItem(item, this.isActive(), offsetMs);
+      this.moveToItem(item, isActive(this.state), offsetMs);
     }
   }
 
@@ -211,10 +210,6 @@ export class MusicKitPlayer implements PlayerPort {
     if (!(error instanceof PreviewError)) return 'failed';
     const subscription = await this.api.getSubscription().catch(this.environment.logError);
     return subscription?.canPlay === false ? 'subscription' : 'failed';
-  }
-
-  private isActive(): boolean {
-    return this.state.status === 'playing' || this.state.status === 'loading';
   }
 
   private requireCurrent(): { item: QueueItem; playback: SongPlayback } {

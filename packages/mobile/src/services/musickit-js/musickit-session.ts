@@ -2,10 +2,10 @@ import { TaskQueue } from '@regnal/core/async';
 import { AppError } from '@regnal/core/errors';
 import type { MusicAuthorization } from '@regnal/core/ports';
 
+import { withTimeout } from '../with-timeout';
 import type { DeveloperTokenCache } from './developer-token-cache';
 import type { MusicKitEnvironment } from './musickit-environment';
 import { getMusicKitErrorCode, type MusicKitGlobal, type MusicKitInstance } from './musickit-types';
-import { withTimeout } from './with-timeout';
 
 const CONFIGURATION_TIMEOUT_MS = 20_000;
 /** Long enough to sign in to Apple with a second factor. */

@@ -2,9 +2,9 @@ import { TaskQueue } from '@regnal/core/async';
 import { AppError } from '@regnal/core/errors';
 import type { ClockPort } from '@regnal/core/ports';
 
+import { withTimeout } from '../with-timeout';
 import type { ConfiguredMusicKit, MusicKitSession } from './musickit-session';
 import type { MusicKitInstance } from './musickit-types';
-import { withTimeout } from './with-timeout';
 
 const COMMAND_TIMEOUT_MS = 15_000;
 const MAX_PREVIEW_DURATION_MS = 95_000;

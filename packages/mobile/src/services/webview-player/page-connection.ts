@@ -2,7 +2,7 @@ import { AppError } from '@regnal/core/errors';
 import type { ClockPort } from '@regnal/core/ports';
 import { createStore } from 'zustand/vanilla';
 
-import { withTimeout } from '../musickit-js';
+import { withTimeout } from '../with-timeout';
 import {
   type HostMethods,
   hostMethods,
@@ -20,7 +20,7 @@ const CALL_TIMEOUT_MS = 90_000;
 type HostEndpoint = RpcEndpoint<HostMethods, PageMethods>;
 
 /** The page reloaded, crashed or was closed before it answered. */
-export class PageUnloadedError extends AppError {
+class PageUnloadedError extends AppError {
   constructor() {
     super('network_unavailable', 'The player page unloaded');
   }
@@ -141,7 +141,7 @@ export class PageConnection {
     const connection = new Promise<HostEndpoint>((resolve, reject) =>
       this.waitingCalls.add({ resolve, reject }),
     );
-    // The page is away for as long as the listener takes to sign in to Apple.
+    // Apple's sign-in has replaced the page, and its duration is unbounded: no timeout applies.
     if (this.isOnOtherOrigin) return connection;
     if (this.store.getState().webViewKey === null) {
       this.store.setState({ webViewKey: ++this.webViewCount });
@@ -152,7 +152,10 @@ export class PageConnection {
   private closePageOnTimeout<T>(timeoutMs: number, promise: Promise<T>): Promise<T> {
     return withTimeout(this.options.clock, timeoutMs, promise, () => {
       if (!this.store.getState().isAuthorizing) this.closePage();
-      return new AppError('network_unavailable', `The player page was silent for ${timeoutMs} ms`);
+      return new AppError(
+        'network_unavailable',
+        `The player page did not respond within ${timeoutMs} ms`,
+      );
     });
   }
 }

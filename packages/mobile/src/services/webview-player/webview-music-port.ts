@@ -1,16 +1,9 @@
 import { AppError, getErrorCode } from '@regnal/core/errors';
-import type {
-  MusicPort,
-  MusicPortContext,
-  PlayerEvent,
-  PlayerPort,
-  PlayerState,
-} from '@regnal/core/ports';
+import type { MusicPort, MusicPortContext, PlayerEvent, PlayerPort } from '@regnal/core/ports';
 
 import { UNSUPPORTED_MUSIC_FEATURES } from '../musickit-js';
+import { IDLE_STATE } from '../player-state';
 import type { PageClient, PageConnection } from './page-connection';
-
-const IDLE_STATE: PlayerState = { status: 'idle', entryId: null, offsetMs: 0 };
 
 /** `PlayerPort` commands report an unreachable page as a playback failure. */
 function rejectCommand(error: unknown): never {
