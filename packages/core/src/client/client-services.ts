@@ -129,7 +129,7 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     clock,
     getRandomBytes,
     getAccount: account.getAccount,
-    skipSong: (libraryId, banish) => playback.skipSong(libraryId, banish),
+    skipSong: (libraryId, createSentence) => playback.skipSong(libraryId, createSentence),
     waitUntilLoaded,
     onChange: () => {
       void sync.sendChanges();

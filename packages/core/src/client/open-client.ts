@@ -89,7 +89,7 @@ export async function openClient(
     api,
     saveAccount: services.account.saveAccount,
     async flushChanges() {
-      await services.playback.pause();
+      await services.playback.pause().catch(logError);
       if (services.sync.store.getState().status !== 'unreachable')
         await services.sync.sendChanges();
     },
@@ -103,7 +103,7 @@ export async function openClient(
       await Promise.allSettled([loading]);
       lifecycle.stop();
       await stopServices(services);
-      await services.music.dispose({ isSigningOut });
+      await services.music.dispose({ isSigningOut }).catch(ports.logError);
       await storage.close();
     },
   };
@@ -119,6 +119,7 @@ async function loadStoredState({ repository, reign, playback }: ClientServices):
 /** Every service stops, even if another fails to, as they do after a storage failure. */
 async function stopServices(services: ClientServices): Promise<void> {
   services.liveUpdates.disconnect();
+  await Promise.allSettled([services.playback.saveProgress()]);
   services.purchases?.stop();
   services.ratings.stop();
   services.appleMusic.stop();

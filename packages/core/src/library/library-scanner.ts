@@ -6,7 +6,7 @@ import { AppError, getErrorCode } from '../errors';
 import type { ClockPort } from '../ports';
 import type { LibraryCopy } from './library-copy';
 import { type CompleteListing, LibraryReader } from './library-reader';
-import { isLargeLoss, requireSyncedLibrary, type SubscriptionSource } from './library-trust';
+import { isLargeLoss, requireSyncedLibrary, type SubscriptionSource } from './library-checks';
 import { isSameMarker } from './scan-record';
 import type { LibraryState, ScanStatus } from './types';
 

@@ -72,6 +72,16 @@ describe('on the phone', () => {
   });
 });
 
+test('getKnownSongs omits the songs that only Apple has', async () => {
+  const harness = new LibraryHarness({ songs: [SONG] });
+  const { service } = await harness.importLibrary();
+  const { libraryId } = harness.library.addSong();
+
+  expect(getIds(await service.getKnownSongs([libraryId, SONG.libraryId]))).toEqual([
+    SONG.libraryId,
+  ]);
+});
+
 describe('findDuplicatedIds', () => {
   test.each([
     ['equal details', {}, true],

@@ -55,11 +55,18 @@ export class LibraryService implements LibraryApi {
     await this.scanner?.resolveConfirmation(isAccepted);
   }
 
-  /** Keeps the order of `libraryIds`. Rejects if a song needs Apple and Apple cannot answer. */
-  async getSongs(libraryIds: readonly string[]): Promise<LibrarySong[]> {
+  async getKnownSongs(libraryIds: readonly string[]): Promise<LibrarySong[]> {
     const distinctIds = [...new Set(libraryIds)];
     const storedSongs = (await this.copy?.songs.readSongs(distinctIds)) ?? [];
     const knownSongs = [...this.cache.getSongs(distinctIds), ...storedSongs];
+    const songsById = new Map(knownSongs.map((song) => [song.libraryId, song]));
+    return distinctIds.flatMap((libraryId) => songsById.get(libraryId) ?? []);
+  }
+
+  /** Keeps the order of `libraryIds`. Rejects if a song needs Apple and Apple cannot answer. */
+  async getSongs(libraryIds: readonly string[]): Promise<LibrarySong[]> {
+    const distinctIds = [...new Set(libraryIds)];
+    const knownSongs = await this.getKnownSongs(distinctIds);
     const songsById = new Map(knownSongs.map((song) => [song.libraryId, song]));
 
     const missingIds = distinctIds.filter((libraryId) => !songsById.has(libraryId));

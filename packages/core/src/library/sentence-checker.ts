@@ -7,7 +7,7 @@ import type { ClockPort, RecordStore } from '../ports';
 import type { SentenceRow } from '../sentences/types';
 import { parseRecord, readParsedCollection } from '../storage';
 import type { LibraryService } from './library-service';
-import { isLargeLoss, requireSyncedLibrary, type SubscriptionSource } from './library-trust';
+import { isLargeLoss, requireSyncedLibrary, type SubscriptionSource } from './library-checks';
 
 const DAY_MS = 24 * 3_600_000;
 /** Results are recorded after each batch, so an interrupted check of many rows keeps its work. */

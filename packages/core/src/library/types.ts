@@ -32,6 +32,8 @@ export interface LibraryApi {
   resolveScanConfirmation(isAccepted: boolean): Promise<void>;
   /** Reads the phone's copy, and asks Apple for the rest. Omits songs that neither has. */
   getSongs(libraryIds: readonly string[]): Promise<LibrarySong[]>;
+  /** Like `getSongs`, but never asks Apple. */
+  getKnownSongs(libraryIds: readonly string[]): Promise<LibrarySong[]>;
   /** Lists the songs that are in the library but cannot play. */
   listUnplayableSongs(): Promise<LibrarySong[]>;
 }

@@ -122,7 +122,7 @@ export class PlaybackEngine {
     }
     this.consumePlayedEntries(state);
     if (state.status === 'ended') {
-      // The window ran out while the phone was locked, so the listener may be long gone.
+      // The window ran out while the phone was locked, so playback does not resume unattended.
       this.stopPlaying(null);
       return this.moveTo(null);
     }

@@ -69,16 +69,16 @@ export class PlaybackService implements PlaybackApi {
     this.enqueueAction(() => this.engine.seekTo(Math.max(0, offsetMs)));
 
   /**
-   * Runs `banish`, and skips the song if it is the current one. Both happen in one commit, and the
+   * Runs `createSentence`, and skips the song if it is the current one. Both happen in one commit, and the
    * entry is consumed first, while it is still eligible.
    */
-  skipSong(libraryId: string, banish: () => void): Promise<void> {
+  skipSong(libraryId: string, createSentence: () => void): Promise<void> {
     const { nowPlaying, reign } = this.options;
     return this.enqueue(async () => {
       const { entryId } = nowPlaying;
       const isCurrent = entryId !== null && getLibraryId(entryId) === libraryId;
       if (isCurrent) reign.consumeEntry(entryId);
-      banish();
+      createSentence();
       if (isCurrent) await this.engine.skip();
     });
   }

@@ -23,19 +23,22 @@ export interface PlaylistPlan {
 const REMOVED_PREFIX = 'removed:';
 
 /** Returns the writes that the register asks for, whether or not they are done. */
-function listExpectedWrites(kind: PlaylistKind, register: SentenceStoreState): PlaylistWrite[] {
+function listExpectedWrites(
+  kind: PlaylistKind,
+  sentenceState: SentenceStoreState,
+): PlaylistWrite[] {
   if (kind === 'pardoned') {
-    return Array.from(register.pardons.values(), ({ libraryId, pardonedAt }) => ({
+    return Array.from(sentenceState.pardons.values(), ({ libraryId, pardonedAt }) => ({
       type: 'add',
       libraryId,
       revision: `added:${Date.parse(pardonedAt)}`,
     }));
   }
   const writes = new Map<string, PlaylistWrite>();
-  for (const { id, libraryId, state, isPlaylistUpdated } of register.sentences) {
+  for (const { id, libraryId, state, isPlaylistUpdated } of sentenceState.sentences) {
     if (state === 'awaiting') {
       writes.set(libraryId, { type: 'add', libraryId, revision: `added:${id}` });
-    } else if (!isPlaylistUpdated && !register.banishedLibraryIds.has(libraryId)) {
+    } else if (!isPlaylistUpdated && !sentenceState.banishedLibraryIds.has(libraryId)) {
       // Another phone may have added this entry, so it needs removal even if it is unknown here.
       // Rows are sorted newest first, and the newest revocation is the revision.
       if (writes.has(libraryId)) continue;
@@ -45,19 +48,19 @@ function listExpectedWrites(kind: PlaylistKind, register: SentenceStoreState): P
   return [...writes.values()];
 }
 
-/** Returns what remains to be done for the playlist of `kind` to match `register`. */
+/** Returns what remains to be done for the playlist of `kind` to match `sentenceState`. */
 export function planPlaylist(
   kind: PlaylistKind,
-  register: SentenceStoreState,
+  sentenceState: SentenceStoreState,
   confirmedRevisions: ConfirmedRevisions,
 ): PlaylistPlan {
-  const expectedWrites = listExpectedWrites(kind, register);
+  const expectedWrites = listExpectedWrites(kind, sentenceState);
   const writes = expectedWrites.filter(
     ({ libraryId, revision }) => confirmedRevisions.get(libraryId) !== revision,
   );
   const expectedIds = new Set(expectedWrites.map((write) => write.libraryId));
   const struckIds = new Set(
-    register.sentences.filter((row) => row.state === 'struck').map((row) => row.libraryId),
+    sentenceState.sentences.filter((row) => row.state === 'struck').map((row) => row.libraryId),
   );
 
   const obsoleteIds: string[] = [];

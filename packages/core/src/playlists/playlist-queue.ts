@@ -15,7 +15,7 @@ function getWriteKey({ type, libraryId }: PlaylistWrite): string {
 
 export interface PlaylistQueueOptions {
   writer: PlaylistWriter;
-  getRegister: () => SentenceStoreState;
+  getSentenceState: () => SentenceStoreState;
   handleError: (error: unknown) => void;
 }
 
@@ -30,7 +30,7 @@ export class PlaylistQueue {
 
   listWrites(): PlaylistWrite[] {
     const { kind, confirmedRevisions } = this.options.writer.record;
-    return planPlaylist(kind, this.options.getRegister(), confirmedRevisions).writes;
+    return planPlaylist(kind, this.options.getSentenceState(), confirmedRevisions).writes;
   }
 
   getStatus(write: PlaylistWrite): PlaylistWriteStatus {
@@ -45,12 +45,12 @@ export class PlaylistQueue {
 
   /** Tries each write that is not waiting for a retry. Returns whether any of them failed. */
   async sendWrites(): Promise<boolean> {
-    const { writer, getRegister } = this.options;
+    const { writer, getSentenceState } = this.options;
     const { record } = writer;
     let failedBatchCount = 0;
     // Each batch is planned anew, so a song that is struck or spared meanwhile is not sent.
     while (failedBatchCount < MAX_FAILED_BATCH_COUNT) {
-      const plan = planPlaylist(record.kind, getRegister(), record.confirmedRevisions);
+      const plan = planPlaylist(record.kind, getSentenceState(), record.confirmedRevisions);
       if (plan.obsoleteIds.length > 0) await record.deleteEntries(plan.obsoleteIds);
       const batch = this.selectBatch(plan.writes);
       if (!batch) break;

@@ -70,7 +70,7 @@ function setUp(libraryOptions = {}) {
   async function launch(overrides = {}) {
     const { records } = await storage.openUserStorage('user');
     const options = { playlists, records, clock, sentenceStore, recordObservations, logError };
-    const reconciler = new PlaylistReconciler({ ...options, ...overrides });
+    const reconciler = new PlaylistReconciler({ isOnline: () => true, ...options, ...overrides });
     await reconciler.start();
     await flushMicrotasks();
     return reconciler;
@@ -243,7 +243,8 @@ describe('creating a playlist', () => {
       };
       await launch();
       await createSentences(ids[0]);
-      await clock.advance(5_000);
+      // Three retries take at most 1 + 2 + 4 s, whatever their jitter.
+      await clock.advance(7_000);
       expect(writeCount).toBe(writeNumber);
 
       await launch();

@@ -22,7 +22,7 @@ export interface PlaylistReconcilerOptions {
   recordObservations: (observations: ObservedSentence[]) => Promise<void>;
   logError: (error: unknown) => void;
   /** While it returns false nothing is sent, so a lost connection does not count as a failure. */
-  isOnline?: () => boolean;
+  isOnline: () => boolean;
 }
 
 function isPlaylistOutdated(row: SentenceRow): boolean {
@@ -54,7 +54,7 @@ export class PlaylistReconciler {
         kind,
         new PlaylistQueue({
           writer: new PlaylistWriter(record, playlists, clock),
-          getRegister: sentenceStore.getState,
+          getSentenceState: sentenceStore.getState,
           handleError: (error) => this.handleWriteError(error),
         }),
       );
@@ -102,7 +102,7 @@ export class PlaylistReconciler {
     if (!this.isActive) return;
     this.publishStatuses();
     const { playlists, isOnline } = this.options;
-    if (playlists && (isOnline?.() ?? true)) await this.task.run();
+    if (playlists && isOnline()) await this.task.run();
   }
 
   private async updatePlaylists(): Promise<void> {

@@ -39,7 +39,7 @@ export async function prepareReignMerge(
     };
   }
 
-  // A higher number replaces a lower one. For one number, the server's base order wins.
+  // Adopt the server's reign unless this device's number is higher.
   if (remote?.baseOrder && remote.number >= (local?.number ?? 0)) {
     const adoptReign = await prepareAdoption(reign, remote, remote.baseOrder, chunks);
     return () => {

@@ -25,7 +25,7 @@ class Projection {
   private readonly sentences: Map<string, SentenceRow>;
   private readonly pardons: Map<string, Pardon>;
   /** The ID of each song's awaiting or struck sentence. */
-  private readonly activeSentenceIds = new Map<string, string>();
+  private readonly unrevokedSentenceIds = new Map<string, string>();
   /** Maps a queued sentence to the one that another device already stored for the same song. */
   private readonly aliasIds = new Map<string, string>();
   private readonly refusedSentenceIds = new Set<string>();
@@ -36,7 +36,7 @@ class Projection {
     this.sentences = new Map(serverRows.sentences);
     this.pardons = new Map(serverRows.pardons);
     for (const { id, libraryId, state } of this.sentences.values()) {
-      if (state !== 'spared') this.activeSentenceIds.set(libraryId, id);
+      if (state !== 'spared') this.unrevokedSentenceIds.set(libraryId, id);
     }
   }
 
@@ -67,7 +67,7 @@ class Projection {
     return {
       isLoaded: true,
       sentences,
-      banishedLibraryIds: new Set(this.activeSentenceIds.keys()),
+      banishedLibraryIds: new Set(this.unrevokedSentenceIds.keys()),
       pardons: this.pardons,
       unsentSentenceIds: sentences.filter(isUnsent).map(({ id }) => id),
       pendingLibraryIds: this.pendingLibraryIds,
@@ -85,7 +85,7 @@ class Projection {
           isRevocationPending: true,
         }));
       case 'createPardon':
-        if (!this.activeSentenceIds.has(change.libraryId)) {
+        if (!this.unrevokedSentenceIds.has(change.libraryId)) {
           const { libraryId, pardon } = change;
           this.pardons.set(libraryId, { ...pardon, libraryId, isDeleted: false });
         }
@@ -105,12 +105,12 @@ class Projection {
 
   private addSentence(sentence: SentenceCreate, isPending: boolean): void {
     if (this.sentences.has(sentence.id)) return;
-    const activeId = this.activeSentenceIds.get(sentence.libraryId);
-    if (activeId !== undefined) {
-      this.aliasIds.set(sentence.id, activeId);
+    const unrevokedId = this.unrevokedSentenceIds.get(sentence.libraryId);
+    if (unrevokedId !== undefined) {
+      this.aliasIds.set(sentence.id, unrevokedId);
       return;
     }
-    this.activeSentenceIds.set(sentence.libraryId, sentence.id);
+    this.unrevokedSentenceIds.set(sentence.libraryId, sentence.id);
     this.pardons.delete(sentence.libraryId);
     this.sentences.set(sentence.id, {
       ...sentence,

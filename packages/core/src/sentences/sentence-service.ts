@@ -19,7 +19,7 @@ interface SentenceServiceOptions {
   clock: ClockPort;
   getRandomBytes: RandomByteSource;
   getAccount(): Account;
-  skipSong(libraryId: string, banish: () => void): Promise<void>;
+  skipSong(libraryId: string, createSentence: () => void): Promise<void>;
   waitUntilLoaded(): Promise<void>;
   /** Called when the outbox or the rating queue has something new. */
   onChange(): void;

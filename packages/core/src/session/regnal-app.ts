@@ -135,7 +135,7 @@ class SessionController implements RegnalApp {
     await this.closeClient({ phase: 'signedOut', isExpired }, true);
   }
 
-  /** If the server cannot be reached, the token lives on there, but no device holds it. */
+  /** If the server cannot be reached, the token stays valid there, but no device holds it. */
   private async revokeSession({ token }: Session): Promise<void> {
     const { apiUrl, httpAdapter } = this.ports;
     try {

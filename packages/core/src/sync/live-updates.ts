@@ -21,7 +21,7 @@ export class LiveUpdates {
     this.retryTimer = new RetryTimer(options.clock, () => this.openSocket());
   }
 
-  /** Replaces any open socket, which may have died unnoticed while the app was suspended. */
+  /** Replaces any open socket, which may have closed without an event while the app was suspended. */
   connect(): void {
     this.disconnect();
     this.openSocket();
