@@ -12,6 +12,7 @@ import type { World } from './world';
 
 /** Longer than the longest backoff, and than a phone waits for a new playlist to appear. */
 const RECOVERY_TIME_MS = 8 * 60_000;
+const MIN_SCAN_INTERVAL_MS = 15 * 60_000;
 
 /** Ends every fault, lets the clients recover, and compares them with the server and Apple Music. */
 export async function checkConvergence(simulation: Simulation): Promise<void> {
@@ -53,8 +54,9 @@ async function endFaults(simulation: Simulation): Promise<void> {
   if (simulation.hasUnscannedEdits) {
     await (await requireActions(simulation, mainPhone)).scanLibrary();
   }
-  // A phone looks for deleted songs when it returns to the foreground.
+  // A phone looks for library changes when it returns to the foreground, if a scan is due.
   for (const phone of phones) await phone.lockScreen();
+  await world.scheduler.advance(MIN_SCAN_INTERVAL_MS);
   await forEachDevice(() => Promise.resolve());
   await world.scheduler.advance(RECOVERY_TIME_MS);
 }
@@ -106,18 +108,18 @@ function checkClient(world: World, device: ListenerDevice, state: State): void {
   const client = requireClient(device);
   const check = (subject: string, actual: unknown, expected: unknown): void =>
     world.checkEqual(actual, expected, `${subject} on ${device.name}`);
-  const formatRows = (rows: State['sentences'] | typeof register.sentences): string[] =>
+  const formatRows = (rows: State['sentences'] | typeof sentenceState.sentences): string[] =>
     rows.map((row) => `${row.libraryId} ${row.state} ${row.sentInWarrantAt} ${row.id}`).sort();
 
-  const register = client.sentences.store.getState();
+  const sentenceState = client.sentences.store.getState();
   const { current, pastReigns } = client.reign.store.getState();
   const sync = client.sync.store.getState();
   const standingPardons = state.pardons.filter(({ isDeleted }) => !isDeleted);
   check('Unlock', client.account.store.getState().account.isUnlocked, state.account.isUnlocked);
   check('Sync status', [sync.status, sync.unsentChangeCount], ['upToDate', 0]);
-  check('Register', formatRows(register.sentences), formatRows(state.sentences));
-  check('Pardons', [...register.pardons.keys()].sort(), listSongIds(standingPardons));
-  check('Pending songs', [...register.pendingLibraryIds], []);
+  check('Register', formatRows(sentenceState.sentences), formatRows(state.sentences));
+  check('Pardons', [...sentenceState.pardons.keys()].sort(), listSongIds(standingPardons));
+  check('Pending songs', [...sentenceState.pendingLibraryIds], []);
   check('Pending playlist writes', [...client.playlistStore.getState().writeStatuses], []);
   if (!canUploadReign(device, state)) return;
 

@@ -52,18 +52,20 @@ export class ListenerActions {
   async createSentence(): Promise<void> {
     const { device, client, simulation } = this;
     const song = await this.pickSong();
-    if (!song || this.register.banishedLibraryIds.has(song.libraryId)) return;
+    if (!song || this.sentenceState.banishedLibraryIds.has(song.libraryId)) return;
     simulation.plays.permanentSongIds.delete(song.libraryId);
     const isCurrent = client.playback.store.getState().libraryId === song.libraryId;
     await this.decide('createSentence', [song.libraryId], () => {
-      const banish = () => device.completeAction(client.sentences.createSentence(song));
-      return isCurrent ? simulation.plays.observeSkip(device, client, banish) : banish();
+      const createSentence = () => device.completeAction(client.sentences.createSentence(song));
+      return isCurrent
+        ? simulation.plays.observeSkip(device, client, createSentence)
+        : createSentence();
     });
   }
 
   async revokeSentence(): Promise<void> {
     const row = this.simulation.world.pickItem(
-      this.register.sentences.filter((r) => r.state === 'awaiting' && !r.isRevocationPending),
+      this.sentenceState.sentences.filter((r) => r.state === 'awaiting' && !r.isRevocationPending),
     );
     if (!row) return;
     await this.decide('revokeSentence', [row.libraryId], () =>
@@ -74,8 +76,8 @@ export class ListenerActions {
   async togglePardon(): Promise<void> {
     const { sentences } = this.client;
     const song = await this.pickSong();
-    if (!song || this.register.banishedLibraryIds.has(song.libraryId)) return;
-    const isPardoned = this.register.pardons.has(song.libraryId);
+    if (!song || this.sentenceState.banishedLibraryIds.has(song.libraryId)) return;
+    const isPardoned = this.sentenceState.pardons.has(song.libraryId);
     await this.decide(isPardoned ? 'deletePardon' : 'createPardon', [song.libraryId], () =>
       this.device.completeAction(
         isPardoned ? sentences.deletePardon(song.libraryId) : sentences.createPardon(song),
@@ -85,7 +87,7 @@ export class ListenerActions {
 
   /** Resolves to whether there was anything to send. */
   async submitWarrant(): Promise<boolean> {
-    const { sentences, unsentSentenceIds } = this.register;
+    const { sentences, unsentSentenceIds } = this.sentenceState;
     const rows = sentences.filter(({ id }) => unsentSentenceIds.includes(id));
     if (rows.length === 0) return false;
     const songIds = rows.map(({ libraryId }) => libraryId);
@@ -98,7 +100,7 @@ export class ListenerActions {
   /** Retries each refused change with probability `retryChance`, and dismisses the others. */
   async resolveFailedChanges(retryChance: number): Promise<void> {
     const { sentences } = this.client;
-    for (const { id, type, errorCode } of this.register.failedChanges) {
+    for (const { id, type, errorCode } of this.sentenceState.failedChanges) {
       if (this.device.client !== this.client) return;
       const isRetry = this.simulation.world.rollChance(retryChance);
       this.log(`${isRetry ? 'retries' : 'dismisses'} ${type} (${errorCode})`);
@@ -143,7 +145,7 @@ export class ListenerActions {
     return (await this.device.completeAction(request)) ? (await request).code : null;
   }
 
-  private get register() {
+  private get sentenceState() {
     return this.client.sentences.store.getState();
   }
 
