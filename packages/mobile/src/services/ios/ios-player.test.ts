@@ -160,6 +160,18 @@ describe('loading', () => {
     expect(rejectedItems).toEqual([{ entryId: 'b', reason: 'unresolved' }]);
   });
 
+  it.each(['canPlay', 'isSyncLibraryEnabled'])(
+    'does not report a song as unavailable while %s is false',
+    async (property) => {
+      musicModule.cloudOnlyLibraryIds.add('b');
+      musicModule[property] = false;
+
+      const rejectedItems = await player.loadQueue(buildItems('a', 'b'), 0);
+
+      expect(rejectedItems).toEqual([{ entryId: 'b', reason: 'unresolved' }]);
+    },
+  );
+
   it('reports an item that the player left out, and identifies those after it', async () => {
     musicModule.omittedLibraryIds.add('b');
 

@@ -9,14 +9,14 @@ import type {
 import { CoalescedTask, TaskQueue } from '@regnal/core/async';
 
 import type { MusicModule, PlayerSnapshot } from '../../../modules/regnal-music';
+import { IDLE_STATE, isActive } from '../player-state';
 import { awaitPlayerCall } from './player-call';
 import { alignEntries, planQueueEdit } from './queue-alignment';
 import { readLastEntryId, saveQueue, type QueueStorage } from './saved-queue';
-import { interpretSnapshot, isActive, type SnapshotCause } from './snapshot-interpreter';
+import { interpretSnapshot, type SnapshotCause } from './snapshot-interpreter';
 import { resolveItems, type ResolvedItem, type ResolverDependencies } from './song-resolver';
 
 const PROGRESS_INTERVAL_MS = 500;
-const IDLE_STATE: PlayerState = { status: 'idle', entryId: null, offsetMs: 0 };
 
 export interface PlayerDependencies extends ResolverDependencies {
   queueStorage: QueueStorage;

@@ -1,6 +1,7 @@
 import type { PlayerState } from '@regnal/core';
 
 import type { PlayerSnapshot } from '../../../modules/regnal-music';
+import { isActive } from '../player-state';
 import { alignEntries } from './queue-alignment';
 import type { ResolvedItem } from './song-resolver';
 
@@ -26,10 +27,6 @@ export interface Interpretation {
   state: PlayerState;
   /** True if the item that `state` names could not play. */
   hasFailed: boolean;
-}
-
-export function isActive({ status }: PlayerState): boolean {
-  return status === 'playing' || status === 'loading';
 }
 
 /**

@@ -12,8 +12,8 @@ export interface ResolverDependencies {
 }
 
 /**
- * Looks up at most 100 `items` on the device, then in iCloud. Only iCloud's answer makes an item
- * `unavailable`, because the device's library can be incomplete.
+ * Looks up at most 100 `items` on the device, then in iCloud. An `unavailable` item leaves the
+ * reign on every client, so that reason needs iCloud's answer, a subscription and Sync Library.
  */
 export async function resolveItems(
   items: readonly QueueItem[],
@@ -30,12 +30,15 @@ export async function resolveItems(
   }
 
   await resolveMissingSongs((libraryIds) => musicModule.resolveDeviceSongs(libraryIds));
-  let reason: RejectedItem['reason'] = 'unavailable';
+  let reason: RejectedItem['reason'] = 'unresolved';
   try {
     await resolveMissingSongs((libraryIds) => musicModule.resolveCloudSongs(libraryIds));
+    if (items.some((item) => !songs.has(item.libraryId))) {
+      const subscription = await awaitPlayerCall(musicModule.getSubscription(), clock);
+      if (subscription.canPlay && subscription.isSyncLibraryEnabled) reason = 'unavailable';
+    }
   } catch (error) {
     logError(error);
-    reason = 'unresolved';
   }
 
   const resolvedItems: ResolvedItem[] = [];

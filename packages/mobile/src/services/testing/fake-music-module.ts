@@ -22,6 +22,7 @@ export class FakeMusicModule extends FakeEventEmitter<MusicEvents> implements Mu
   readonly queue: FakeNativeQueue;
   authorization: MusicAuthorization = 'notDetermined';
   canPlay = true;
+  isSyncLibraryEnabled = true;
   isOnline = true;
   /** `setQueue` never returns. */
   isPreparationStalled = false;
@@ -50,7 +51,7 @@ export class FakeMusicModule extends FakeEventEmitter<MusicEvents> implements Mu
 
   async getSubscription() {
     this.assertOnline();
-    return { canPlay: this.canPlay, isSyncLibraryEnabled: true };
+    return { canPlay: this.canPlay, isSyncLibraryEnabled: this.isSyncLibraryEnabled };
   }
 
   async sendRequest(method: string, path: string, body: string | null) {
@@ -74,7 +75,7 @@ export class FakeMusicModule extends FakeEventEmitter<MusicEvents> implements Mu
 
   async resolveCloudSongs(libraryIds: string[]) {
     this.assertOnline();
-    return this.resolveSongs(libraryIds);
+    return this.canPlay && this.isSyncLibraryEnabled ? this.resolveSongs(libraryIds) : [];
   }
 
   async setQueue(libraryIds: string[]) {
