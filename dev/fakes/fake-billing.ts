@@ -6,7 +6,7 @@ import { ListenerSet } from './listener-set';
 export const PURCHASE_OUTCOMES = ['success', 'cancelled', 'pending', 'failed'] as const;
 export type FakePurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
-export const FAKE_PRICE = '$9.99';
+const FAKE_PRICE = '$9.99';
 
 /** What the App Store remembers about one Apple Account. It outlives the app's process. */
 export interface StoreAccount {

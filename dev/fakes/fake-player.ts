@@ -169,16 +169,6 @@ export class FakePlayer implements PlayerPort {
     this.runCommand(() => this.moveToItem(Math.max(0, this.index - 1)));
   }
 
-  /** Stops the current item with a failure event, as when its stream breaks. */
-  failCurrentItem(reason: PlayerFailureReason): void {
-    this.runCommand(() => this.reportFailure(reason));
-  }
-
-  /** Reports a state with no item, as MusicKit does while an entry is loading. */
-  reportMissingItem(): void {
-    this.emit({ type: 'state', state: { ...IDLE_STATE, status: 'loading' } });
-  }
-
   private async resolveItems(
     items: readonly QueueItem[],
   ): Promise<{ loadedItems: LoadedItem[]; rejectedItems: RejectedItem[] }> {

@@ -72,7 +72,7 @@ export class MockMusicKit implements MusicKitGlobal {
   }
 }
 
-export class MockMusicKitInstance implements MusicKitInstance {
+class MockMusicKitInstance implements MusicKitInstance {
   autoplayEnabled = true;
   nowPlayingItem: SongResource | undefined;
   state: PlaybackStateName = 'none';

@@ -7,7 +7,6 @@ import type { MusicKitHarness } from './musickit-harness';
 export class MockWebView {
   /** Every message that the app posted. */
   readonly postedMessages: string[] = [];
-  loadCount = 0;
   isPageReachable = true;
   private receiveInPage: ((message: string) => void) | null = null;
 
@@ -24,7 +23,6 @@ export class MockWebView {
 
   loadPage(): void {
     this.unloadPage();
-    this.loadCount += 1;
     const receiveInPage = startPlayerPage(this.harness.environment, (message) =>
       queueMicrotask(() => {
         if (this.receiveInPage === receiveInPage)

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { isTransientError } from '../api';
 import { TaskQueue } from '../async';
 import { getErrorCode } from '../errors';
 import type { Unsubscribe } from '../ports';
+import { JsonStore } from './json-store';
 import { MacLibraryError, type MacTrack } from './mac-library-port';
 import { normalizePairingCode } from './pairing-code';
 import { buildQueueRows, getPickedAction, prepareExecution, sortRows } from './queue-rows';
 import { RowExecutor } from './row-executor';
-import { StoredValue } from './stored-value';
 import type {
   Companion,
   CompanionErrorCode,
@@ -21,13 +22,6 @@ import type {
 import { createWarrantApi, type WarrantApi } from './warrant-api';
 
 export const POLL_INTERVAL_MS = 15_000;
-
-/** Failures that pass without the listener's help. */
-const TRANSIENT_ERROR_CODES: readonly (CompanionErrorCode | null)[] = [
-  'network_unavailable',
-  'service_unavailable',
-  'rate_limited',
-];
 
 export const INITIAL_COMPANION_STATE: CompanionState = {
   phase: 'loading',
@@ -50,7 +44,7 @@ class CompanionClient implements Companion {
   readonly store = createStore<CompanionState>(() => INITIAL_COMPANION_STATE);
 
   private readonly commands = new TaskQueue();
-  private readonly storedSession: StoredValue<StoredSession>;
+  private readonly storedSession: JsonStore<StoredSession>;
   private readonly api: WarrantApi;
   private readonly executor: RowExecutor;
   private session: StoredSession | null = null;
@@ -58,7 +52,7 @@ class CompanionClient implements Companion {
   private isDisposed = false;
 
   constructor(private readonly ports: CompanionPorts) {
-    this.storedSession = new StoredValue('session', ports.tokenStore, sessionSchema);
+    this.storedSession = new JsonStore('session', ports.tokenStore, sessionSchema);
     this.api = createWarrantApi(ports, () => this.session?.token);
     this.executor = new RowExecutor(this.api, ports);
   }
@@ -155,7 +149,7 @@ class CompanionClient implements Companion {
     const pendingRows = warrants.flatMap(({ id, sentences }) =>
       sentences.map((sentence) => ({ warrantId: id, sentence })),
     );
-    // Reading the library launches Music, so an empty queue leaves it alone.
+    // Reading the library launches Music, so an empty queue skips the read.
     tracks ??= pendingRows.length > 0 ? await this.listTracks() : [];
     const rows = sortRows(buildQueueRows(pendingRows, tracks, this.store.getState().rows));
     this.store.setState({ ...INITIAL_COMPANION_STATE, phase: 'review', rows, recoveredDeletion });
@@ -202,10 +196,11 @@ class CompanionClient implements Companion {
       this.cancelPoll?.();
       try {
         await command();
+        this.schedulePoll(false);
       } catch (error) {
         await this.handleError(error, failurePhase);
+        this.schedulePoll(isTransientError(error));
       }
-      this.schedulePoll();
     });
   }
 
@@ -221,10 +216,10 @@ class CompanionClient implements Companion {
   }
 
   /** Polls only while no rows are on screen, so that a queue never changes during its review. */
-  private schedulePoll(): void {
-    const { phase, rows, errorCode } = this.store.getState();
+  private schedulePoll(hasTransientFailure: boolean): void {
+    const { phase, rows } = this.store.getState();
     const isEmpty = phase === 'review' && rows.length === 0;
-    const isRetrying = phase === 'blocked' && TRANSIENT_ERROR_CODES.includes(errorCode);
+    const isRetrying = phase === 'blocked' && hasTransientFailure;
     if (this.isDisposed || !(isEmpty || isRetrying)) return;
     this.cancelPoll = this.ports.clock.startTimer(POLL_INTERVAL_MS, () => void this.loadQueue());
   }

@@ -104,7 +104,9 @@ export function prepareExecution(
   tracks: readonly MacTrack[],
   confirmedSelections: readonly TrackSelection[],
 ): QueueRow[] {
-  const confirmedIds = new Map(confirmedSelections.map((s) => [s.sentenceId, s.persistentId]));
+  const confirmedIds = new Map(
+    confirmedSelections.map(({ sentenceId, persistentId }) => [sentenceId, persistentId]),
+  );
   return buildQueueRows(reviewedRows, tracks, reviewedRows).map((row, index) => {
     if (!confirmedIds.has(row.sentence.id)) return row;
     const [selection] = listSelections([row]);

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { Sentence } from '../api/generated';
 import { getErrorCode } from '../errors';
+import { JsonStore } from './json-store';
 import type { MacTrack } from './mac-library-port';
 import { isSameTrack } from './queue-rows';
-import { StoredValue } from './stored-value';
 import type { CompanionPorts, QueueRow, RecoveredDeletion, RowAction, RowOutcome } from './types';
 import type { WarrantApi } from './warrant-api';
 
@@ -26,13 +26,13 @@ type JournalEntry = z.infer<typeof journalEntrySchema>;
  * the journal holds at most one entry: the deletion that the server has not yet acknowledged.
  */
 export class RowExecutor {
-  private readonly journal: StoredValue<JournalEntry>;
+  private readonly journal: JsonStore<JournalEntry>;
 
   constructor(
     private readonly api: WarrantApi,
     private readonly ports: CompanionPorts,
   ) {
-    this.journal = new StoredValue('journal', ports.journalStore, journalEntrySchema);
+    this.journal = new JsonStore('journal', ports.journalStore, journalEntrySchema);
   }
 
   /** Verifies the track, claims the row, journals, deletes, reads back and reports. */
@@ -69,7 +69,7 @@ export class RowExecutor {
     }
   }
 
-  /** Reports what became of `entry`. It never deletes, because the claim may have expired. */
+  /** Reports the outcome of `entry`. It never deletes, because the claim may have expired. */
   async recoverDeletion(entry: JournalEntry, tracks: MacTrack[]): Promise<RecoveredDeletion> {
     const isDeleted = !tracks.some((track) => track.persistentId === entry.persistentId);
     await this.settleEntry(entry, isDeleted);
@@ -116,7 +116,10 @@ export class RowExecutor {
     return isDeleted ? 'deleted' : 'failed';
   }
 
-  private async settleEntry({ warrantId, sentenceId }: JournalEntry, isDeleted: boolean) {
+  private async settleEntry(
+    { warrantId, sentenceId }: JournalEntry,
+    isDeleted: boolean,
+  ): Promise<void> {
     try {
       await this.api.reportResult(
         warrantId,

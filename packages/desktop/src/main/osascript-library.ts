@@ -9,7 +9,7 @@ import {
 } from '@regnal/core/warrants';
 import { z } from 'zod';
 
-export const OSASCRIPT_PATH = '/usr/bin/osascript';
+const OSASCRIPT_PATH = '/usr/bin/osascript';
 
 const AUTOMATION_DENIED_ERROR_NUMBER = -1743;
 /** Long enough for Music to launch, and for the listener to answer the Automation prompt. */

@@ -2,7 +2,10 @@ import NetInfo from '@react-native-community/netinfo';
 import type { DevicePort } from '@regnal/core';
 import { AppState } from 'react-native';
 
-function ignoreRepeats(listener: (value: boolean) => void, initialValue: boolean) {
+function ignoreRepeats(
+  listener: (value: boolean) => void,
+  initialValue: boolean,
+): (value: boolean) => void {
   let lastValue = initialValue;
   return (value: boolean): void => {
     if (value === lastValue) return;

@@ -10,8 +10,19 @@ import { phoneSharing } from './phone-sharing';
 import { secureSessionStore } from './secure-session-store';
 import { createPhoneStorage } from './storage/phone-storage';
 
+type PhoneServices = Omit<
+  AppServices,
+  | 'apiUrl'
+  | 'webAppUrl'
+  | 'createMusicPort'
+  | 'billing'
+  | 'appleSignIn'
+  | 'AppleSignInButton'
+  | 'PlayerHost'
+>;
+
 /** The services that iOS and Android share. None needs a local native module. */
-export function createPhoneServices() {
+export function createPhoneServices(): PhoneServices {
   return {
     clientType: 'phone',
     openSocket: (url) => new WebSocket(url),
@@ -25,5 +36,5 @@ export function createPhoneServices() {
     tabLock: null,
     subscribeToMediaKeys: null,
     logError: (error) => console.error(error),
-  } satisfies Partial<AppServices>;
+  };
 }

@@ -5,7 +5,7 @@ import { parseRecord } from '../storage';
 import type { ValueStore } from './types';
 
 /** A JSON value in a `ValueStore`. Methods reject with `storage_unavailable` or `storage_corrupt`. */
-export class StoredValue<Value> {
+export class JsonStore<Value> {
   constructor(
     private readonly name: string,
     private readonly store: ValueStore,
