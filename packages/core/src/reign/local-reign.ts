@@ -172,9 +172,10 @@ export class LocalReign {
     this.unavailable.set({ libraryIds, unsent });
   }
 
-  /** Sets `endedAt`, which is final. */
-  endReign(endedAt: string): void {
+  /** Sets `endedAt`, which is final. A skewed clock cannot put it before `startedAt`. */
+  endReign(time: string): void {
     if (!this.header || this.header.endedAt !== null) return;
+    const endedAt = time < this.header.startedAt ? this.header.startedAt : time;
     this.records.header.set({ ...this.header, endedAt });
     this.publishOrder();
   }
