@@ -107,6 +107,63 @@ test.describe('with a reign', () => {
     await expect(web.getHeading('Reign 1')).toBeVisible();
   });
 
+  test('Back returns to Recently played from a tab', async ({ openWebClient }) => {
+    const web = await openWebClient();
+    await web.getButton('Recently played').click();
+    await web.openTab('Stats');
+
+    await web.page.goBack();
+
+    await expect(web.getHeading('Recently played')).toBeVisible();
+    await expect(web.page).toHaveURL('/recent');
+  });
+
+  test('a page that was opened by its URL leads back to Playing', async ({ openWebClient }) => {
+    const web = await openWebClient();
+    await web.waitUntilReady();
+    await web.page.goto('/recent');
+
+    await web.getButton('Back').click();
+
+    await expect(web.getHeading('Reign 1')).toBeVisible();
+  });
+
+  test('a share card is redacted again on each visit', async ({ openWebClient }) => {
+    const web = await openWebClient();
+    await web.openTab('Stats');
+    await web.getButton('Share Reign 1').click();
+    await web.page.getByRole('switch').check();
+    await web.openTab('Register');
+
+    await web.getButton('Share register').click();
+
+    await expect(web.page.getByRole('tab', { name: 'Register', selected: true })).toBeVisible();
+    await expect(web.page.getByRole('switch')).not.toBeChecked();
+  });
+
+  test('shortcut keys are ordinary text in the search field', async ({ openWebClient }) => {
+    const web = await openWebClient();
+    await web.waitUntilReady();
+    await web.openTab('Register');
+    await web.getButton('Search').click();
+
+    await web.page.keyboard.type('blue bell');
+
+    await expect(web.page.getByRole('textbox')).toHaveValue('blue bell');
+    await expect(web.getButton('Play')).toBeVisible();
+  });
+
+  test('Space pauses after a click on Skip, and does not skip again', async ({ openWebClient }) => {
+    const web = await openWebClient();
+    await web.play();
+    await web.skipSongs(1);
+
+    await web.page.keyboard.press('Space');
+
+    await expect(web.getButton('Play')).toBeVisible();
+    await expect(web.counter).toHaveText('1 / 50');
+  });
+
   test('the shortcuts play, skip, pardon and banish', async ({ openWebClient, library }) => {
     const web = await openWebClient();
     const { keyboard } = web.page;

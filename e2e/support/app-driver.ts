@@ -149,13 +149,17 @@ export class AppDriver {
   /** On the Awaiting tab: a swipe on the phone, the row's button in the web client. */
   async revokeSentence(song: MockSong): Promise<void> {
     if (this.clientType === 'web') return this.getButton(`Show mercy to ${song.title}`).click();
+    await this.swipeSentenceRow(song);
+    await this.getButton('Show mercy').click();
+  }
+
+  async swipeSentenceRow(song: MockSong): Promise<void> {
     const row = this.page.getByRole('button', { name: `${song.title}, ${song.artist}, Awaiting` });
     await row.hover();
     const { x, y, width, height } = (await row.boundingBox())!;
     await this.page.mouse.down();
     await this.page.mouse.move(x + width / 2 - 160, y + height / 2, { steps: 10 });
     await this.page.mouse.up();
-    await this.getButton('Show mercy').click();
   }
 
   /** On the Awaiting tab. An account's first warrant asks for confirmation. */

@@ -12,7 +12,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ToastHost } from './components/toast-host';
 import { AppContext } from './hooks/use-services';
 import type { AppServices } from './services/app-services';
 import { SessionRoot } from './session/session-root';
@@ -40,7 +39,6 @@ export function App({ services }: { services: AppServices }) {
           <ArtworkFinderContext value={findArtwork}>
             <SessionRoot areFontsReady={areFontsReady} />
           </ArtworkFinderContext>
-          <ToastHost />
           {PlayerHost && <PlayerHost />}
         </UiProvider>
       </GestureHandlerRootView>

@@ -65,10 +65,13 @@ export const WIDE_BREAKPOINT = 768;
 /** Below this window height, screens shrink their decoration to keep the main action in view. */
 export const SHORT_BREAKPOINT = 700;
 
+/** The most that text grows in a bar that stays on screen, so that the content keeps its room. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const durations = {
   press: 100,
   fade: 240,
   crossFade: 600,
   entrance: 900,
-  toast: 4_000,
+  snackbar: 4_000,
 } as const;

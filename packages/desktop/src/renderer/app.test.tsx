@@ -105,7 +105,7 @@ describe('the queue', () => {
   test('shows fallback labels for missing details', async () => {
     await renderApp(await createHarness([{ title: '', durationMs: 3_723_000 }]).pairCompanion());
 
-    expect(screen.getByText('Untitled')).toBeOnTheScreen();
+    expect(screen.getByText('Untitled song')).toBeOnTheScreen();
     expect(screen.getByText(/Unknown artist.* · 1:02:03/)).toBeOnTheScreen();
   });
 

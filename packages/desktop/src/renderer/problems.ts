@@ -14,6 +14,7 @@ export function getProblem(errorCode: CompanionErrorCode | null): Problem {
   switch (errorCode) {
     case 'network_unavailable':
     case 'service_unavailable':
+    case 'rate_limited':
       return 'offline';
     case 'storage_unavailable':
     case 'storage_corrupt':

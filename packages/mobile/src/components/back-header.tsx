@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 export function BackHeader({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <ScreenHeader title={title} back={{ label: t('back'), onPress: () => navigation.goBack() }} />
-  );
+  // A web page that was opened by its URL has no previous screen.
+  function goBack() {
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.navigate('Tabs', { screen: 'NowPlaying' });
+  }
+
+  return <ScreenHeader title={title} back={{ label: t('back'), onPress: goBack }} />;
 }

@@ -1,10 +1,10 @@
-import { Button, type ButtonVariant, ErrorText, Sheet } from '@regnal/ui';
+import { Button, type ButtonVariant, Sheet } from '@regnal/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTrackedAction } from '../hooks/use-action';
-import { getErrorText } from '../i18n/error-text';
+import { ActionError } from './action-error';
 
 interface ConfirmationSheetProps {
   title: string;
@@ -40,7 +40,7 @@ export function ConfirmationSheet({
   return (
     <Sheet isVisible title={title} onClose={closeIfIdle}>
       {children}
-      {errorCode && <ErrorText>{getErrorText(errorCode)}</ErrorText>}
+      <ActionError errorCode={errorCode} />
       <View className="mt-1 gap-2.5">
         <Button
           variant={confirmVariant}

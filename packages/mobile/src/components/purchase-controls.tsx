@@ -1,5 +1,5 @@
 import type { PurchaseApi, PurchaseOutcome } from '@regnal/core';
-import { Button, ErrorText, NoticeBanner } from '@regnal/ui';
+import { Button, NoticeBanner, useAnnouncement } from '@regnal/ui';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useTrackedAction } from '../hooks/use-action';
 import { useAsyncValue } from '../hooks/use-async-value';
 import { useClient } from '../hooks/use-client';
-import { getErrorText } from '../i18n/error-text';
+import { ActionError } from './action-error';
 
 type Outcome = PurchaseOutcome | 'notFound';
 
@@ -36,18 +36,21 @@ function PurchaseButtons({ purchases }: { purchases: PurchaseApi }) {
     void runAction(async () => setOutcome(await purchases[method]()));
   }
 
+  const outcomeText = outcome && outcome !== 'unlocked' ? t(`outcomes.${outcome}`) : null;
+  useAnnouncement(outcomeText);
+
   const isPaymentInProgress = outcome === 'pending' || outcome === 'unverified';
 
   return (
     <View className="gap-3">
-      {outcome && outcome !== 'unlocked' && (
+      {outcomeText !== null && (
         <NoticeBanner
           icon={isPaymentInProgress ? 'clock' : 'info'}
           tone={isPaymentInProgress ? 'accent' : 'neutral'}
-          message={t(`outcomes.${outcome}`)}
+          message={outcomeText}
         />
       )}
-      {errorCode && <ErrorText>{getErrorText(errorCode)}</ErrorText>}
+      <ActionError errorCode={errorCode} />
       <View className="gap-1">
         {price.status === 'failed' ? (
           <NoticeBanner

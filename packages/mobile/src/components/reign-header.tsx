@@ -1,4 +1,4 @@
-import { LogoIcon, ProgressBar, Text } from '@regnal/ui';
+import { LogoIcon, MAX_BAR_FONT_SCALE, ProgressBar, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,11 +17,27 @@ export function ReignHeader() {
     <View className="gap-2.5 pt-4">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <LogoIcon size={20} />
-        <Text role="heading" aria-level={1} variant="subheading" className="grow">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="grow"
+        >
           {t('reignNumber', { number })}
         </Text>
-        <Text testID="reign-counter" aria-hidden isTabular>
-          <Text variant="bodyStrong" color="primary" isTabular>
+        <Text
+          testID="reign-counter"
+          aria-hidden
+          isTabular
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          <Text
+            variant="bodyStrong"
+            color="primary"
+            isTabular
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {formatNumber(position)}
           </Text>
           {` / ${formatNumber(totalEntryCount)}`}

@@ -11,7 +11,7 @@ import {
   closeSentenceConfirmation,
   useSentenceConfirmationStore,
 } from '../stores/sentence-confirmation-store';
-import { showToast } from '../stores/toast-store';
+import { showSnackbar } from '../stores/snackbar-store';
 import { ActionError } from './action-error';
 
 export function SentenceConfirmationSheet() {
@@ -29,11 +29,7 @@ function SongConfirmation({ song }: { song: SongDetails }) {
     const isFirstSentence = sentences.store.getState().sentences.length === 0;
     await sentences.createSentence(song);
     closeSentenceConfirmation();
-    showToast(
-      isFirstSentence
-        ? t('confirmation.firstCreated')
-        : t('confirmation.created', { title: formatTitle(song) }),
-    );
+    showSnackbar(t(isFirstSentence ? 'confirmation.firstCreated' : 'confirmation.created'));
   }
 
   return (

@@ -2,7 +2,7 @@ import { type AppErrorCode, getErrorCode } from '@regnal/core';
 import { useCallback, useState } from 'react';
 
 import { getErrorText } from '../i18n/error-text';
-import { showToast } from '../stores/toast-store';
+import { showSnackbar } from '../stores/snackbar-store';
 import { useServices } from './use-services';
 
 type Action = () => Promise<unknown>;
@@ -20,7 +20,7 @@ export function useErrorClassifier(): (error: unknown) => AppErrorCode {
   );
 }
 
-/** Returns a function that starts `action` synchronously and shows its failure as a toast. */
+/** Returns a function that starts `action` synchronously and shows its failure as a snackbar. */
 export function useRunAction(): (action: Action) => Promise<void> {
   const classifyError = useErrorClassifier();
   return useCallback(
@@ -28,14 +28,14 @@ export function useRunAction(): (action: Action) => Promise<void> {
       try {
         await action();
       } catch (error) {
-        showToast(getErrorText(classifyError(error)));
+        showSnackbar(getErrorText(classifyError(error)));
       }
     },
     [classifyError],
   );
 }
 
-interface TrackedAction {
+export interface TrackedAction {
   runAction(action: Action): Promise<void>;
   isRunning: boolean;
   /** The failure of the last run. The caller shows it. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useClient } from './use-client';
-import { usePlaybackActions } from './use-playback-actions';
+import { usePlayerCommands } from './use-player-commands';
 
 const NOTICE_ICONS: Record<PlaybackNotice, IconName> = {
   repeatedFailures: 'alert-triangle',
@@ -19,7 +19,7 @@ export function usePlaybackNotice(): NoticeBannerProps | null {
   const { store } = useClient().playback;
   const notice = useStore(store, (state) => state.notice);
   const remoteClientType = useStore(store, (state) => state.remoteClientType);
-  const { play } = usePlaybackActions();
+  const { play } = usePlayerCommands();
 
   if (remoteClientType) {
     return {

@@ -2,7 +2,7 @@ import { PLAYLIST_NAMES, type SongDetails } from '@regnal/core';
 import { useTranslation } from 'react-i18next';
 
 import { openSentenceConfirmation } from '../stores/sentence-confirmation-store';
-import { showToast } from '../stores/toast-store';
+import { showSnackbar } from '../stores/snackbar-store';
 import { useRunAction } from './use-action';
 import { useClient } from './use-client';
 import { useRequireUnlock } from './use-require-unlock';
@@ -25,7 +25,7 @@ export function useSongActions(): SongActions {
 
     const isFirstPardon = pardons.size === 0;
     await sentences.createPardon(song);
-    if (isFirstPardon) showToast(t('firstPardon', { playlist: PLAYLIST_NAMES.pardoned }));
+    if (isFirstPardon) showSnackbar(t('firstPardon', { playlist: PLAYLIST_NAMES.pardoned }));
   }
 
   return {

@@ -14,7 +14,7 @@ export const LINKING: Record<ClientType, LinkingOptions<RootParamList>> = {
     prefixes: [],
     config: {
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: SHARED_TAB_PATHS }, ...SHARED_PATHS },
+      screens: { Tabs: { screens: { ...SHARED_TAB_PATHS, ...SHARED_PATHS } } },
     },
   },
   phone: {

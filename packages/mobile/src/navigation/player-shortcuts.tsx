@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useClient } from '../hooks/use-client';
 import { useHomeState } from '../hooks/use-home-state';
-import { usePlaybackActions } from '../hooks/use-playback-actions';
+import { usePlayerCommands } from '../hooks/use-player-commands';
 import { useServices } from '../hooks/use-services';
 import { useSongActions } from '../hooks/use-song-actions';
 import { subscribeToShortcuts } from './keyboard-shortcuts';
@@ -12,7 +12,7 @@ export function PlayerShortcuts() {
   const { playback } = useClient();
   const { subscribeToMediaKeys } = useServices();
   const isEnabled = useHomeState() === 'player';
-  const playbackActions = usePlaybackActions();
+  const playerCommands = usePlayerCommands();
   const songActions = useSongActions();
 
   const runSongAction = useEffectEvent((name: keyof typeof songActions) => {
@@ -22,10 +22,10 @@ export function PlayerShortcuts() {
 
   useEffect(() => {
     if (!isEnabled) return;
-    const unsubscribeFromMediaKeys = subscribeToMediaKeys?.(playbackActions);
+    const unsubscribeFromMediaKeys = subscribeToMediaKeys?.(playerCommands);
     const unsubscribeFromShortcuts = subscribeToShortcuts({
-      ' ': playbackActions.togglePlayback,
-      arrowright: playbackActions.skip,
+      ' ': playerCommands.togglePlayback,
+      arrowright: playerCommands.skip,
       l: () => runSongAction('togglePardon'),
       b: () => runSongAction('requestSentence'),
     });
@@ -33,7 +33,7 @@ export function PlayerShortcuts() {
       unsubscribeFromMediaKeys?.();
       unsubscribeFromShortcuts();
     };
-  }, [isEnabled, playbackActions, subscribeToMediaKeys]);
+  }, [isEnabled, playerCommands, subscribeToMediaKeys]);
 
   return null;
 }

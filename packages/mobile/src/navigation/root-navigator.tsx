@@ -5,16 +5,16 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { colors, useIsWide } from '@regnal/ui';
+import { colors, SheetHost, useIsWide } from '@regnal/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { MiniPlayer } from '../components/player/mini-player';
 import { ScanConfirmationSheet } from '../components/scan-confirmation-sheet';
 import { SentenceConfirmationSheet } from '../components/sentence-confirmation-sheet';
+import { SnackbarHost } from '../components/snackbar-host';
 import { useClient } from '../hooks/use-client';
 import { LinkEmailScreen } from '../screens/link-email-screen';
 import { PairingScreen } from '../screens/pairing-screen';
@@ -24,6 +24,7 @@ import { StoredDataScreen } from '../screens/stored-data-screen';
 import { UnlockSheet } from '../screens/unlock-sheet';
 import { UnplayableSongsScreen } from '../screens/unplayable-songs-screen';
 import { closeSentenceConfirmation } from '../stores/sentence-confirmation-store';
+import { hideSnackbar } from '../stores/snackbar-store';
 import { closeUnlockSheet } from '../stores/unlock-store';
 import { LINKING } from './linking';
 import { PlayerShortcuts } from './player-shortcuts';
@@ -76,26 +77,32 @@ export function RootNavigator() {
           t('documentTitle', { page: t(`routes.${getRouteName(route)}`) }),
       }}
       onReady={updateRouteName}
-      onStateChange={updateRouteName}
+      onStateChange={() => {
+        updateRouteName();
+        hideSnackbar();
+      }}
     >
       {/* Sheets render into this host, so that they can read the client and navigate. */}
-      <Portal.Host>
+      <SheetHost>
         <View className="flex-1 flex-row">
           {isWide && <Sidebar routeName={routeName} />}
           <View role="main" className="flex-1">
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="RecentlyPlayed" component={RecentlyPlayedScreen} />
-              <Stack.Screen name="ShareCard" component={ShareCardScreen} />
-              {clientType === 'phone' && (
-                <Stack.Group>
-                  <Stack.Screen name="Pairing" component={PairingScreen} />
-                  <Stack.Screen name="UnplayableSongs" component={UnplayableSongsScreen} />
-                  <Stack.Screen name="StoredData" component={StoredDataScreen} />
-                  <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
-                </Stack.Group>
-              )}
-            </Stack.Navigator>
+            <View className="flex-1">
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                {clientType === 'phone' && (
+                  <Stack.Group>
+                    <Stack.Screen name="RecentlyPlayed" component={RecentlyPlayedScreen} />
+                    <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+                    <Stack.Screen name="Pairing" component={PairingScreen} />
+                    <Stack.Screen name="UnplayableSongs" component={UnplayableSongsScreen} />
+                    <Stack.Screen name="StoredData" component={StoredDataScreen} />
+                    <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+                  </Stack.Group>
+                )}
+              </Stack.Navigator>
+              <SnackbarHost />
+            </View>
             {isWide && routeName !== 'NowPlaying' && (
               <MiniPlayer
                 onOpen={() => navigation.navigate('Tabs', { screen: 'NowPlaying' }, { pop: true })}
@@ -107,7 +114,7 @@ export function RootNavigator() {
         <ScanConfirmationSheet />
         <UnlockSheet />
         {clientType === 'web' && <PlayerShortcuts />}
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

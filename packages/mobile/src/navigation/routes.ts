@@ -8,11 +8,15 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type RootParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+/** Pushed screens on a phone, and tabs without a button in the web client. */
+export type DetailParamList = {
   RecentlyPlayed: undefined;
   /** Without `reignNumber`, the card shows the register. */
   ShareCard: { reignNumber?: number } | undefined;
+};
+
+export type RootParamList = DetailParamList & {
+  Tabs: NavigatorScreenParams<TabParamList & DetailParamList> | undefined;
   Pairing: undefined;
   UnplayableSongs: undefined;
   StoredData: undefined;

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignOutDialog } from '../components/sign-out-dialog';
 import { useClient } from '../hooks/use-client';
 import { SyncStatus } from './sync-status';
-import { TAB_ICONS, TAB_NAMES, type TabName } from './tabs';
+import { ICON_BY_TAB, TAB_NAMES, type TabName } from './tabs';
 
 export function Sidebar({ routeName }: { routeName: string | undefined }) {
   const { t } = useTranslation(['navigation', 'common']);
@@ -63,7 +63,7 @@ function SidebarLink({ name, isCurrent }: { name: TabName; isCurrent: boolean })
       aria-current={isCurrent ? 'page' : undefined}
       className={`min-h-touch-target flex-row items-center gap-3 rounded-md px-3.5 ${isCurrent ? 'bg-overlay' : 'web:hover:bg-card'}`}
     >
-      <Icon name={TAB_ICONS[name]} color={color} />
+      <Icon name={ICON_BY_TAB[name]} color={color} />
       <Text variant={isCurrent ? 'bodyStrong' : 'body'} color={color}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import { type ColorName, Icon, type IconName, Text } from '@regnal/ui';
+import { type ColorName, Icon, type IconName, MAX_BAR_FONT_SCALE, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -63,7 +63,7 @@ export function SyncBanner() {
       <Text
         variant="caption"
         color="mutedForeground"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className="shrink"
       >
         {text}

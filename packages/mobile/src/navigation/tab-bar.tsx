@@ -1,15 +1,23 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Icon, type IconName, Pressable, type PressableProps, Text } from '@regnal/ui';
+import {
+  Icon,
+  type IconName,
+  MAX_BAR_FONT_SCALE,
+  Pressable,
+  type PressableProps,
+  Text,
+} from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MiniPlayer } from '../components/player/mini-player';
 import { SignOutDialog } from '../components/sign-out-dialog';
+import { SnackbarInset } from '../components/snackbar-inset';
 import { useClient } from '../hooks/use-client';
 import { type HomeState, useHomeState } from '../hooks/use-home-state';
 import { SyncBanner } from './sync-status';
-import { TAB_ICONS, TAB_NAMES } from './tabs';
+import { ICON_BY_TAB, TAB_NAMES } from './tabs';
 
 const FULL_SCREEN_HOME_STATES: HomeState[] = [
   'initialMusicAccess',
@@ -28,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (isHomeSelected && FULL_SCREEN_HOME_STATES.includes(homeState)) return null;
 
   return (
-    <View>
+    <SnackbarInset>
       <SyncBanner />
       {!isHomeSelected && <MiniPlayer onOpen={() => navigation.navigate('NowPlaying')} />}
       <View
@@ -42,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <TabBarItem
               key={name}
               role="tab"
-              icon={TAB_ICONS[name]}
+              icon={ICON_BY_TAB[name]}
               label={t(`routes.${name}`)}
               aria-selected={name === selectedName}
               onPress={() => navigation.navigate(name)}
@@ -59,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         )}
       </View>
       <SignOutDialog isVisible={isSignOutVisible} onDismiss={() => setIsSignOutVisible(false)} />
-    </View>
+    </SnackbarInset>
   );
 }
 
@@ -75,7 +83,12 @@ function TabBarItem({ icon, ...props }: Omit<PressableProps, 'children'> & { ico
       {...props}
     >
       <Icon name={icon} size={22} color={color} />
-      <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="tabLabel"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {props.label}
       </Text>
     </Pressable>

@@ -5,7 +5,7 @@ import type { TabParamList } from './routes';
 
 export type TabName = keyof TabParamList;
 
-export const TAB_ICONS: Record<TabName, IconName> = {
+export const ICON_BY_TAB: Record<TabName, IconName> = {
   NowPlaying: 'disc',
   SentenceList: 'book-open',
   Stats: 'bar-chart-2',

@@ -1,13 +1,8 @@
-import '../i18n';
-
-import { UiProvider } from '@regnal/ui';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AppContext } from '../hooks/use-services';
-import { createFakeApp, createFakeClient, createFakeServices } from '../testing/fake-client';
-import { SessionRoot } from './session-root';
+import { createFakeClient } from '../testing/fake-client';
+import { renderSession, renderSignedIn } from '../testing/render-session';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
@@ -25,26 +20,6 @@ const NO_SONG = { libraryId: null, song: null };
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const pressTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
-
-async function renderSession(session, serviceOverrides?) {
-  const app = createFakeApp(session);
-  const services = createFakeServices(serviceOverrides);
-  await render(
-    <AppContext value={{ app, services }}>
-      <GestureHandlerRootView>
-        <UiProvider>
-          <SessionRoot areFontsReady />
-        </UiProvider>
-      </GestureHandlerRootView>
-    </AppContext>,
-  );
-  return { app, services };
-}
-
-async function renderSignedIn(options?) {
-  const client = createFakeClient(options);
-  return { client, ...(await renderSession({ phase: 'signedIn', client })) };
-}
 
 function createTabLock(isAvailable) {
   return {
@@ -98,14 +73,17 @@ describe('the session', () => {
     expect(screen.queryByText('Restore from my account')).not.toBeOnTheScreen();
   });
 
-  test('a render error offers a restart', async () => {
+  test('restarting after a render error replaces the client', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const { app } = await renderSession({ phase: 'signedIn', client: {} });
-    await act(() => app.store.setState({ phase: 'signedIn', client: createFakeClient() }, true));
+    app.start.mockImplementation(async () =>
+      app.store.setState({ phase: 'signedIn', client: createFakeClient() }, true),
+    );
 
     await pressButton('Restart Regnal');
 
-    expect(screen.getByText('Harbor Lights')).toBeOnTheScreen();
+    expect(await screen.findByText('Harbor Lights')).toBeOnTheScreen();
+    expect(app.stop).toHaveBeenCalledTimes(1);
     consoleError.mockRestore();
   });
 });
@@ -195,7 +173,7 @@ describe('around the tabs', () => {
 
   test.each([
     ['Not now', false],
-    ['Yes, update Regnal', true],
+    ['Yes, I removed them', true],
   ])('"%s" answers a shrunken library with %p', async (name, expected) => {
     const { client } = await renderSignedIn({
       library: { scan: { type: 'needsConfirmation', previousCount: 5000, foundCount: 12 } },

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SnackbarHost } from '../components/snackbar-host';
 import { ClientContext } from '../hooks/use-client';
 import { useApp, useServices } from '../hooks/use-services';
 import { RootNavigator } from '../navigation/root-navigator';
@@ -20,7 +21,7 @@ export function SessionRoot({ areFontsReady }: { areFontsReady: boolean }) {
   const app = useApp();
   const services = useServices();
   const session = useStore(app.store);
-  const { isInactiveTab, activateTab } = useAppLifecycle();
+  const { isInactiveTab, activateTab, restartClient } = useAppLifecycle();
   const link = useSignInLink();
 
   function renderContent() {
@@ -39,9 +40,18 @@ export function SessionRoot({ areFontsReady }: { areFontsReady: boolean }) {
     return <SessionScreen session={session} />;
   }
 
+  // The navigator has its own snackbar host, below its sheets.
+  const hasNavigator = session.phase === 'signedIn' && link.token === null;
+
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => services.logError(error)}>
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <CrashScreen onRestart={() => restartClient().then(resetErrorBoundary)} />
+      )}
+      onError={(error) => services.logError(error)}
+    >
       {renderContent()}
+      {!hasNavigator && <SnackbarHost />}
     </ErrorBoundary>
   );
 }

@@ -8,6 +8,8 @@ interface AppLifecycle {
   isInactiveTab: boolean;
   /** Takes the tab lock and starts the client. Does nothing in the active tab. */
   activateTab(): Promise<void>;
+  /** Replaces the client with one that reads its state from storage. */
+  restartClient(): Promise<void>;
 }
 
 /** Starts the client on mount, if this tab gets the lock, and stops it on unmount. */
@@ -39,5 +41,11 @@ export function useAppLifecycle(): AppLifecycle {
     setIsInactiveTab(false);
   }, [app, tabLock, isInactiveTab]);
 
-  return { isInactiveTab, activateTab };
+  async function restartClient() {
+    if (isInactiveTab) return;
+    await app.stop();
+    await app.start();
+  }
+
+  return { isInactiveTab, activateTab, restartClient };
 }

@@ -97,6 +97,7 @@ export function createFakeClient(options: FakeClientOptions = {}) {
       scanLibrary: mockAction(),
       resolveScanConfirmation: mockAction(),
       getSongs: mockAction([]),
+      getKnownSongs: mockAction([]),
       listUnplayableSongs: mockAction([]),
     },
     reign: {

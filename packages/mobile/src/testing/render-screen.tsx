@@ -8,13 +8,13 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SentenceConfirmationSheet } from '../components/sentence-confirmation-sheet';
-import { ToastHost } from '../components/toast-host';
+import { SnackbarHost } from '../components/snackbar-host';
 import { ClientContext } from '../hooks/use-client';
 import { AppContext } from '../hooks/use-services';
 import type { RootParamList } from '../navigation/routes';
 import type { AppServices } from '../services/app-services';
 import { closeSentenceConfirmation } from '../stores/sentence-confirmation-store';
-import { dismissToast } from '../stores/toast-store';
+import { hideSnackbar } from '../stores/snackbar-store';
 import { closeUnlockSheet } from '../stores/unlock-store';
 import {
   createFakeApp,
@@ -47,7 +47,7 @@ interface RenderScreenOptions extends FakeClientOptions {
 export async function renderScreen(element: ReactElement, options: RenderScreenOptions = {}) {
   closeSentenceConfirmation();
   closeUnlockSheet();
-  dismissToast();
+  hideSnackbar();
 
   const client = options.client ?? createFakeClient(options);
   const app = createFakeApp({ phase: 'signedIn', client });
@@ -71,7 +71,7 @@ export async function renderScreen(element: ReactElement, options: RenderScreenO
                 ))}
               </Stack.Navigator>
               <SentenceConfirmationSheet />
-              <ToastHost />
+              <SnackbarHost />
             </UiProvider>
           </NavigationContainer>
         </GestureHandlerRootView>

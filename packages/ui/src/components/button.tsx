@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../theme/use-has-large-text';
 import type { ColorName } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Pressable, type PressableProps } from './pressable';
@@ -36,6 +37,7 @@ export function Button({
   className = '',
   ...props
 }: ButtonProps) {
+  const hasLargeText = useHasLargeText();
   const isFilled = VARIANTS[variant].className !== '';
   const fillClassName = isDisabled && isFilled ? 'bg-overlay' : VARIANTS[variant].className;
   const sizeClassName = size === 'small' ? 'min-h-touch-target px-4' : 'min-h-button px-6';
@@ -50,7 +52,9 @@ export function Button({
       {...props}
     >
       {isLoading && <Spinner color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={iconColor ?? color} />}
+      {icon && !isLoading && !hasLargeText && (
+        <Icon name={icon} size={18} color={iconColor ?? color} />
+      )}
       <Text
         variant={size === 'small' ? 'smallStrong' : 'bodyStrong'}
         color={color}

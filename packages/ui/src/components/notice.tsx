@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../theme/use-has-large-text';
 import type { ColorName } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const TONE_COLORS = {
   neutral: 'mutedForeground',
@@ -27,19 +29,21 @@ export function NoticeBanner({
   action,
   className = '',
 }: NoticeBannerProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      className={`min-h-touch-target flex-row items-center gap-2.5 rounded-md border border-glass bg-overlay px-3.5 ${className}`}
+      className={`min-h-touch-target rounded-md border border-glass bg-overlay px-3.5 ${hasLargeText ? '' : 'flex-row items-center gap-2.5'} ${className}`}
     >
-      <Icon name={icon} size={16} color={TONE_COLORS[tone]} />
-      <Text variant="small" className="flex-1 py-2.5">
+      {!hasLargeText && <Icon name={icon} size={16} color={TONE_COLORS[tone]} />}
+      <Text variant="small" className={`py-2.5 ${hasLargeText ? '' : 'flex-1'}`}>
         {message}
       </Text>
       {action && (
         <Pressable
           label={action.label}
-          className="min-h-touch-target min-w-touch-target items-end justify-center rounded-sm"
+          className={`min-h-touch-target min-w-touch-target rounded-sm ${hasLargeText ? 'pb-2.5' : 'items-end justify-center'}`}
           onPress={action.onPress}
         >
           <Text variant="smallStrong" color="accent">
@@ -52,6 +56,8 @@ export function NoticeBanner({
 }
 
 export function ErrorText({ children, className = '' }: { children: string; className?: string }) {
+  useAnnouncement(children);
+
   return (
     <View role="alert" className={`flex-row items-center gap-2 ${className}`}>
       <Icon name="alert-circle" size={16} color="danger" />

@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 
+import { scaleTextStyle } from '../theme/font-scale';
 import { colors, fonts } from '../tokens';
 import type { OutlinedInputProps } from './outlined-input';
 
@@ -9,7 +10,10 @@ export function OutlinedInput({ isInvalid, contentStyle, ...props }: OutlinedInp
     <TextInput
       aria-invalid={isInvalid}
       className={`h-button rounded-full border bg-card -outline-offset-1 ${isInvalid ? 'border-danger outline-danger' : 'border-selected'}`}
-      style={[{ color: colors.foreground, fontFamily: fonts.regular, fontSize: 16 }, contentStyle]}
+      style={scaleTextStyle(
+        [{ color: colors.foreground, fontFamily: fonts.regular, fontSize: 16 }, contentStyle],
+        props.maxFontSizeMultiplier ?? Infinity,
+      )}
       {...props}
     />
   );

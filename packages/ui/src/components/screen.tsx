@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes } from '../tokens';
+import { useHasLargeText } from '../theme/use-has-large-text';
+import { MAX_BAR_FONT_SCALE, sizes } from '../tokens';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 interface ScreenProps {
   /** Fixed above the content. */
   header?: ReactNode;
-  /** Fixed below the content. */
+  /** Fixed below the content. With large text, it scrolls with the content. */
   footer?: ReactNode;
   /** Drawn behind everything, edge to edge. */
   backdrop?: ReactNode;
@@ -35,6 +36,12 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
+  const isFooterScrolling = useHasLargeText() && isScrollable;
+  const footerView = footer ? (
+    <View className="gap-2.5 px-gutter pb-4 pt-2 wide:pb-10" style={column}>
+      {footer}
+    </View>
+  ) : null;
 
   return (
     <View
@@ -60,17 +67,14 @@ export function Screen({
             <View className={`grow px-gutter pb-4 ${contentClassName}`} style={column}>
               {children}
             </View>
+            {isFooterScrolling && footerView}
           </ScrollView>
         ) : (
           <View className={`flex-1 ${contentClassName}`} style={column}>
             {children}
           </View>
         )}
-        {footer ? (
-          <View className="gap-2.5 px-gutter pb-4 pt-2 wide:pb-10" style={column}>
-            {footer}
-          </View>
-        ) : null}
+        {!isFooterScrolling && footerView}
       </KeyboardAvoidingView>
     </View>
   );
@@ -84,6 +88,8 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, back, actions }: ScreenHeaderProps) {
+  const isCrowded = useHasLargeText() && Boolean(actions);
+
   return (
     <View className={`flex-row items-center gap-2 wide:pt-10 ${back ? 'py-2' : 'pb-4 pt-3'}`}>
       {back && (
@@ -92,7 +98,13 @@ export function ScreenHeader({ title, back, actions }: ScreenHeaderProps) {
         </View>
       )}
       <View className="min-h-touch-target flex-1 justify-center">
-        <Text role="heading" aria-level={1} variant={back ? 'heading' : 'title'} color="primary">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={back || isCrowded ? 'heading' : 'title'}
+          color="primary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../tokens';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
@@ -31,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-selected={isSelected}
             isFlexible
-            className="min-h-touch-target rounded-md py-[3px]"
+            className="min-h-touch-target grow rounded-md py-[3px]"
             onPress={() => onChange(option.value)}
           >
             <View
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={isSelected ? 'primary' : 'mutedForeground'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Spinner } from './spinner';
@@ -31,14 +33,16 @@ export function SettingsRow({
       onPress={onPress}
     >
       <Icon name={icon} color={color} />
-      <Text color={color} className="shrink grow">
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="caption" color="mutedForeground" numberOfLines={1} className="max-w-[45%]">
-          {value}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text color={color} className="shrink">
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text variant="caption" color="mutedForeground" isTabular>
+            {value}
+          </Text>
+        )}
+      </View>
       {isLoading ? <Spinner /> : <Icon name="chevron-right" size={18} color="mutedForeground" />}
     </Pressable>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../theme/use-is-wide';
 import { colors, sizes } from '../tokens';
 import { Entrance } from './entrance';
-import { SheetLayer } from './sheet-layer';
+import { focusSheetTitle, SheetLayer } from './sheet-layer';
 import { Text } from './text';
 
 const DISMISS_DISTANCE = 80;
@@ -13,13 +13,17 @@ const DISMISS_DISTANCE = 80;
 interface SheetProps {
   isVisible: boolean;
   title: string;
+  /** Drawn before the title. */
+  icon?: ReactNode;
+  /** Drawn behind the content. */
+  backdrop?: ReactNode;
   /** Called for the backdrop, a drag down, Escape and Back. `children` include a cancel button. */
   onClose(): void;
   children: ReactNode;
 }
 
 /** A bottom sheet, or a centered dialog in a wide window. */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+export function Sheet({ isVisible, title, icon, backdrop, onClose, children }: SheetProps) {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const [drag, setDrag] = useState<{ startY: number; distance: number } | null>(null);
@@ -42,7 +46,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
         className={`flex-1 ${isWide ? 'items-center justify-center pb-6' : 'justify-end'}`}
         style={{ paddingTop: insets.top + sizes.gutter }}
       >
-        <Entrance style={styles.backdrop}>
+        <Entrance style={styles.scrim}>
           <View
             className="flex-1"
             onStartShouldSetResponder={() => true}
@@ -51,9 +55,10 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
         </Entrance>
         <Entrance offset={isWide ? 16 : 160} style={isWide ? styles.dialog : styles.sheet}>
           <View
-            className={`shrink border-divider bg-card ${isWide ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
+            className={`shrink overflow-hidden border-divider bg-card ${isWide ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
             style={{ transform: [{ translateY: drag?.distance ?? 0 }] }}
           >
+            {backdrop}
             <View
               className={`px-gutter pb-3 ${isWide ? 'pt-7' : 'pt-2.5 web:touch-none web:select-none'}`}
               onStartShouldSetResponder={() => !isWide}
@@ -64,9 +69,19 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
               onResponderTerminationRequest={() => false}
             >
               {!isWide && <View className="mb-5 h-1 w-9 self-center rounded-full bg-track" />}
-              <Text role="heading" aria-level={2} variant="heading" color="primary">
-                {title}
-              </Text>
+              <View className="flex-row items-center gap-3">
+                {icon}
+                <Text
+                  className="flex-1"
+                  ref={focusSheetTitle}
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  color="primary"
+                >
+                  {title}
+                </Text>
+              </View>
             </View>
             <ScrollView
               alwaysBounceVertical={false}
@@ -86,7 +101,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: { flexShrink: 1 },
   dialog: { flexShrink: 1, width: sizes.form },
   content: { gap: 16, paddingHorizontal: sizes.gutter, paddingTop: 4 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { sizes } from '../tokens';
 import { Artwork } from './artwork';
 import { Text } from './text';
@@ -15,11 +16,13 @@ interface SongRowProps {
 }
 
 export function SongRow({ title, subtitle, artwork, trailing, className = '' }: SongRowProps) {
+  const titleLineCount = useHasLargeText() ? 2 : 1;
+
   return (
     <View className={`min-h-row flex-row items-center gap-3 py-2.5 ${className}`}>
       {artwork && <Artwork {...artwork} size={sizes.rowArtwork} />}
       <View className="flex-1">
-        <Text variant="bodyMedium" numberOfLines={1} className="text-left">
+        <Text variant="bodyMedium" numberOfLines={titleLineCount} className="text-left">
           {title}
         </Text>
         <Text variant="caption" color="mutedForeground" numberOfLines={1} className="text-left">

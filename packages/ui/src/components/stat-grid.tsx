@@ -1,15 +1,18 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { Text } from './text';
 
 interface StatGridProps {
   stats: readonly { label: string; value: string }[];
-  columnCount?: number;
+  /** With large text, there is one column. */
+  maxColumnCount?: number;
   /** `glass` is centered and translucent, for use over a gradient. */
   variant?: 'card' | 'glass';
 }
 
-export function StatGrid({ stats, columnCount = 2, variant = 'card' }: StatGridProps) {
+export function StatGrid({ stats, maxColumnCount = 2, variant = 'card' }: StatGridProps) {
+  const columnCount = useHasLargeText() ? 1 : maxColumnCount;
   const isGlass = variant === 'glass';
 
   return (

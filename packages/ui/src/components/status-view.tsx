@@ -32,11 +32,16 @@ export function StatusView({
       <View className="mb-2.5 size-22 items-center justify-center rounded-full border border-divider bg-card">
         {icon ? <Icon name={icon} size={32} color={iconColor} /> : <Spinner />}
       </View>
-      <Text role="heading" aria-level={headingLevel} variant="heading" className="text-center">
+      <Text
+        role="heading"
+        aria-level={headingLevel}
+        variant="heading"
+        className="w-full text-center"
+      >
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="mutedForeground" className="max-w-80 text-center">
+        <Text color="mutedForeground" className="w-full max-w-80 text-center">
           {message}
         </Text>
       )}

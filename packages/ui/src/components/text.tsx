@@ -1,5 +1,13 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { Ref } from 'react';
+import {
+  type HostInstance,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
+import { scaleTextStyle } from '../theme/font-scale';
 import { type ColorName, colors, fonts } from '../tokens';
 
 function createStyle(fontFamily: string, fontSize: number, lineHeight: number) {
@@ -30,7 +38,12 @@ const variants = StyleSheet.create({
 
 export type TextVariant = keyof typeof variants;
 
-const LARGE_FONT_SIZE = 22;
+/** Text that is already large grows less, so that its words still fit the narrowest phone. */
+function getMaxScale(variant: TextVariant): number {
+  const { fontSize } = variants[variant];
+  if (fontSize >= 27) return 1.4;
+  return fontSize >= 22 ? 1.6 : 2;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -38,6 +51,7 @@ export interface TextProps extends NativeTextProps {
   /** Gives all digits one width, so that a changing number does not shift. */
   isTabular?: boolean;
   className?: string;
+  ref?: Ref<HostInstance>;
 }
 
 export function Text({
@@ -47,23 +61,25 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const maxScale = props.maxFontSizeMultiplier ?? getMaxScale(variant);
+  const colorStyle: TextStyle = {
+    color: colors[color],
+    fontVariant: isTabular ? ['lining-nums', 'tabular-nums'] : ['lining-nums'],
+  };
+
   return (
     <NativeText
-      maxFontSizeMultiplier={variants[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
       {...props}
-      style={[
-        variants[variant],
-        {
-          color: colors[color],
-          fontVariant: isTabular ? ['lining-nums', 'tabular-nums'] : ['lining-nums'],
-        },
-        style,
-      ]}
+      maxFontSizeMultiplier={maxScale}
+      style={scaleTextStyle(
+        [variants[variant], colorStyle, style],
+        props.allowFontScaling === false ? 1 : maxScale,
+      )}
     />
   );
 }
 
-export function SectionLabel(props: TextProps) {
+export function SectionHeading(props: TextProps) {
   return (
     <Text role="heading" aria-level={2} variant="sectionLabel" color="mutedForeground" {...props} />
   );

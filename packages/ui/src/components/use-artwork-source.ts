@@ -17,8 +17,13 @@ export interface ArtworkReference {
   seed: string;
 }
 
+interface ArtworkSource {
+  uri: string | null;
+  handleError(): Promise<void>;
+}
+
 /** Tries `url`, then the `ArtworkFinder` once. `uri` is null when neither has an image. */
-export function useArtworkSource({ url, seed }: ArtworkReference, size: number) {
+export function useArtworkSource({ url, seed }: ArtworkReference, size: number): ArtworkSource {
   const findArtwork = useContext(ArtworkFinderContext);
   const [fallback, setFallback] = useState<{ failedUrl: string; uri: string | null } | null>(null);
 

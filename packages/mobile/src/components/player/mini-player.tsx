@@ -1,4 +1,12 @@
-import { Icon, IconButton, LogoIcon, Pressable, Text, useIsWide } from '@regnal/ui';
+import {
+  Icon,
+  IconButton,
+  LogoIcon,
+  MAX_BAR_FONT_SCALE,
+  Pressable,
+  Text,
+  useIsWide,
+} from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -58,7 +66,7 @@ function WidePlayer({ onOpen }: MiniPlayerProps) {
       <View className="flex-[3] flex-row">
         <SongSummary artworkSize={52} onPress={onOpen} />
       </View>
-      <View className="flex-[3] pt-2.5">
+      <View className="flex-[4] pt-2.5">
         <View className="-mb-2 flex-row items-center justify-center gap-2">
           <RestartButton iconSize={18} />
           <PlayPauseButton variant="primary" iconSize={18} />
@@ -66,7 +74,7 @@ function WidePlayer({ onOpen }: MiniPlayerProps) {
         </View>
         <SeekBar isInline />
       </View>
-      <View className="min-w-22 flex-[2] flex-row justify-end">
+      <View className="flex-[3] flex-row justify-end">
         {song && (
           <>
             <PardonButton song={song} variant="row" />
@@ -95,7 +103,7 @@ function ReignCompleteLink({ onOpen }: MiniPlayerProps) {
       onPress={onOpen}
     >
       <LogoIcon />
-      <Text variant="bodyStrong" className="flex-1">
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="flex-1">
         {label}
       </Text>
       <Icon name="chevron-right" color="accent" />

@@ -1,19 +1,18 @@
-import { Text } from '@regnal/ui';
+import { formatDuration, MAX_BAR_FONT_SCALE, Text } from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useClient } from '../../hooks/use-client';
-import { usePlaybackActions } from '../../hooks/use-playback-actions';
-import { formatDuration } from '../../i18n/format';
+import { usePlayerCommands } from '../../hooks/use-player-commands';
 import { SeekSlider } from './seek-slider';
 
 /** With `SongProgressLine`, the only component that renders as playback time passes. */
 export function SeekBar({ isInline = false }: { isInline?: boolean }) {
   const { t } = useTranslation('player');
   const { playback } = useClient();
-  const { seekTo } = usePlaybackActions();
+  const { seekTo } = usePlayerCommands();
   const durationMs = useStore(playback.store, (state) => state.song?.durationMs ?? 0);
   const playerOffsetMs = useStore(playback.progressStore, (state) => state.offsetMs);
   const [dragOffsetMs, setDragOffsetMs] = useState<number | null>(null);
@@ -55,7 +54,13 @@ export function SeekBar({ isInline = false }: { isInline?: boolean }) {
 
 function TimeLabel({ text }: { text: string }) {
   return (
-    <Text aria-hidden variant="caption" color="mutedForeground" isTabular>
+    <Text
+      aria-hidden
+      variant="caption"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      color="mutedForeground"
+      isTabular
+    >
       {text}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { Artwork, Pressable, Text } from '@regnal/ui';
+import { Artwork, MAX_BAR_FONT_SCALE, Pressable, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,11 +21,17 @@ export function SongSummary({ artworkSize, onPress }: { artworkSize: number; onP
     >
       <Artwork {...artwork} size={artworkSize} />
       <View className="flex-1">
-        <Text variant="smallStrong" numberOfLines={1} className="text-left">
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={1}
+          className="text-left"
+        >
           {title}
         </Text>
         <Text
           variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           color={notice ? 'accent' : 'mutedForeground'}
           numberOfLines={1}
           className="text-left"

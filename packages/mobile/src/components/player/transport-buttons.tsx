@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useClient } from '../../hooks/use-client';
-import { usePlaybackActions } from '../../hooks/use-playback-actions';
+import { usePlayerCommands } from '../../hooks/use-player-commands';
 
 type TransportButtonProps = Pick<IconButtonProps, 'variant' | 'size' | 'iconSize'>;
 
 export function PlayPauseButton(props: TransportButtonProps) {
   const { t } = useTranslation('player');
   const status = useStore(useClient().playback.store, (state) => state.status);
-  const { togglePlayback } = usePlaybackActions();
+  const { togglePlayback } = usePlayerCommands();
   const isPaused = status === 'paused';
 
   return (
@@ -26,12 +26,12 @@ export function PlayPauseButton(props: TransportButtonProps) {
 
 export function SkipButton(props: TransportButtonProps) {
   const { t } = useTranslation('player');
-  const { skip } = usePlaybackActions();
+  const { skip } = usePlayerCommands();
   return <IconButton icon="skip-solid" label={t('skip')} onPress={skip} {...props} />;
 }
 
 export function RestartButton(props: TransportButtonProps) {
   const { t } = useTranslation('player');
-  const { seekTo } = usePlaybackActions();
+  const { seekTo } = usePlayerCommands();
   return <IconButton icon="rotate-ccw" label={t('restart')} onPress={() => seekTo(0)} {...props} />;
 }

@@ -6,6 +6,7 @@ export const common = {
   share: 'Share',
   signOut: 'Sign out',
   loading: 'Loading',
+  emailAddress: 'Email address',
   reignNumber: 'Reign {{number, number}}',
   songCount_one: '{{count, number}} song',
   songCount_other: '{{count, number}} songs',

@@ -1,9 +1,8 @@
 export const linkEmail = {
   title: 'Link an email',
   explanation:
-    'Add an address, and you can sign in to this account with an email link wherever Sign in with Apple isn’t at hand.',
+    'Add an address to sign in by email link too, such as in a browser or on another phone.',
   currentEmail: 'It replaces {{email}}.',
-  emailLabel: 'Email address',
   submit: 'Email me a link',
   sent: {
     title: 'Check your email',

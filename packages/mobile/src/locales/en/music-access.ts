@@ -4,13 +4,14 @@ export const musicAccess = {
   openSettings: 'Open Settings',
   openMusic: 'Open Apple Music',
   unchanged: 'Nothing has changed yet.',
+  progressKept: 'Your reign and your Register are kept.',
   notDetermined: {
     title: 'Bring in your library',
     message: 'Regnal plays your songs through Apple Music, so it needs your permission.',
     permissions: {
       read: 'Reads your library, to shuffle all of it',
       write: 'Rates the songs you pardon or banish, and keeps a playlist of each',
-      noDeletion: 'Never deletes a song from here',
+      noDeletion: 'Never deletes a song: only your Mac can',
     },
   },
   denied: {
@@ -34,7 +35,7 @@ export const musicAccess = {
   },
   noSubscription: {
     title: 'You need an Apple Music subscription',
-    message: 'Regnal can’t play without an active one. Your reign and your Register are kept.',
+    message: 'Regnal can’t play without an active one.',
     steps: ['Open Apple Music', 'Start or renew your subscription', 'Come back and try again'],
   },
   syncLibraryOff: {

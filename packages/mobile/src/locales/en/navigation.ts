@@ -29,8 +29,8 @@ export const navigation = {
     title: 'Did your library shrink?',
     message:
       'Apple Music now lists {{found}}, down from {{previous, number}}. If you didn’t remove them, it may still be syncing, and it’s safer to wait.',
-    consequence: 'Updating drops the missing songs from this reign and strikes any that await.',
-    accept: 'Yes, update Regnal',
+    consequence: 'If you did, they leave this reign, and the banished ones are marked Struck.',
+    accept: 'Yes, I removed them',
     reject: 'Not now',
   },
 } as const;

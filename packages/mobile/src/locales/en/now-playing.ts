@@ -1,6 +1,7 @@
 export const nowPlaying = {
   progress: '{{position, number}} of {{total, number}} songs played',
   artwork: 'Artwork for {{title}}',
+  artworkHint: 'Use the Banish action to take this song out of the shuffle.',
   longPressHint: 'Hold the artwork to banish',
   longPressProgress: 'Keep holding',
   recentlyPlayed: 'Recently played',
@@ -20,7 +21,7 @@ export const nowPlaying = {
   noReign: {
     title: 'Your reign begins on your phone',
     message:
-      'Sign in to the Regnal app with this account and let it read your library. This page follows by itself.',
+      'Sign in to the Regnal app with this account and let it read your library. Your reign then appears here.',
   },
   noSong: {
     title: 'Nothing left to play',
@@ -35,7 +36,7 @@ export const nowPlaying = {
       message:
         'One pass through your whole library, in random order. A song counts after 30 seconds, or when you skip it.',
     },
-    pardon: { title: 'A pardon', message: 'The heart loves a song in Apple Music.' },
+    pardon: { title: 'A pardon', message: 'The heart marks a song as loved in Apple Music.' },
     sentence: {
       title: 'A banishment',
       message: 'The song leaves the shuffle and waits in the Register, until you show mercy.',

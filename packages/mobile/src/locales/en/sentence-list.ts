@@ -54,7 +54,7 @@ export const sentenceList = {
   revocation: {
     label: 'Show mercy',
     labelForSong: 'Show mercy to {{title}}',
-    requested: 'Mercy for “{{title}}”',
+    requested: 'You showed mercy',
     queued: 'Mercy is saved. It counts once you’re back online.',
   },
   warrant: {

@@ -1,11 +1,10 @@
 export const welcome = {
-  title: 'Hear every song\nyou own. Once.',
+  title: 'Hear every song you\u00a0own.\u00a0Once.',
   message:
     'A true shuffle of your whole Apple Music library. Pardon what you love, banish the rest.',
   sessionExpired: 'Your session ended. Sign in again: nothing you did is lost.',
   signInWithApple: 'Sign in with Apple',
   or: 'or',
-  email: 'Email address',
   requestLink: 'Email me a sign-in link',
   footnote: 'Needs Apple Music. No ads, no analytics, no tracking.',
   linkSent: {

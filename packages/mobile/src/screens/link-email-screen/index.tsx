@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Screen, sizes, StatusView, Text, TextField } from '@regnal/ui';
+import { Button, Screen, sizes, StatusView, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackHeader } from '../../components/back-header';
-import { getErrorText } from '../../i18n/error-text';
+import { EmailField } from '../../components/email-field';
 import { useLinkEmailScreen } from './use-link-email-screen';
 
 export function LinkEmailScreen() {
@@ -52,18 +52,11 @@ function LinkEmailContent() {
         {t('explanation')}{' '}
         {screen.accountEmail !== null && t('currentEmail', { email: screen.accountEmail })}
       </Text>
-      <TextField
-        icon="mail"
-        label={t('emailLabel')}
+      <EmailField
         value={screen.email}
-        error={screen.errorCode && getErrorText(screen.errorCode)}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onChangeText={screen.changeEmail}
-        onSubmitEditing={screen.submitEmail}
+        errorCode={screen.errorCode}
+        onChange={screen.changeEmail}
+        onSubmit={screen.submitEmail}
       />
       <Button label={t('submit')} isLoading={screen.isSubmitting} onPress={screen.submitEmail} />
     </View>

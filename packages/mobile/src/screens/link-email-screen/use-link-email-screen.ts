@@ -1,10 +1,24 @@
+import type { AppErrorCode } from '@regnal/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useTrackedAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 
-export function useLinkEmailScreen() {
+interface LinkEmailModel {
+  accountEmail: string | null;
+  email: string;
+  errorCode: AppErrorCode | null;
+  /** Set once the link in the email has been confirmed. */
+  linkedEmail: string | null;
+  isSent: boolean;
+  isSubmitting: boolean;
+  changeEmail(text: string): void;
+  submitEmail(): void;
+  editEmail(): void;
+}
+
+export function useLinkEmailScreen(): LinkEmailModel {
   const { account } = useClient();
   const accountEmail = useStore(account.store, (state) => state.account.email);
   const [initialEmail] = useState(accountEmail);

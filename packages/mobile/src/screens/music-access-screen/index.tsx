@@ -28,7 +28,13 @@ const PERMISSIONS = [
 export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
   const { t } = useTranslation('musicAccess');
   const { status, hasSystemSettings, actions, runAction, isRunning, errorCode } = useMusicAccess();
-  const header = hasReign ? <ReignHeader /> : <OnboardingHeader />;
+  const header = hasReign ? (
+    <View className="wide:pt-6">
+      <ReignHeader />
+    </View>
+  ) : (
+    <OnboardingHeader />
+  );
   const isWide = useIsWide();
   const isShort = useIsShort();
   const headingLevel = hasReign ? 2 : 1;
@@ -79,7 +85,9 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
         >
           {t(`${textKey}.title`)}
         </Text>
-        <Text color="mutedForeground">{t(`${textKey}.message`)}</Text>
+        <Text color="mutedForeground">
+          {t(`${textKey}.message`)} {hasReign && status !== 'notDetermined' && t('progressKept')}
+        </Text>
         <Card className="mt-3 gap-3.5 p-4">
           {textKey === 'notDetermined' ? (
             PERMISSIONS.map(({ name, icon }) => (

@@ -3,10 +3,10 @@ import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useTrackedAction } from '../../hooks/use-action';
+import { type TrackedAction, useTrackedAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 import { useServices } from '../../hooks/use-services';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
 const APPLE_MUSIC_URL = 'https://music.apple.com';
 
@@ -15,8 +15,14 @@ interface AccessAction {
   run(): Promise<unknown>;
 }
 
+interface MusicAccessModel extends TrackedAction {
+  status: MusicAccessStatus;
+  hasSystemSettings: boolean;
+  actions: AccessAction[];
+}
+
 /** Returns the status and its actions, the main one first. */
-export function useMusicAccess() {
+export function useMusicAccess(): MusicAccessModel {
   const { t } = useTranslation(['musicAccess', 'common']);
   const { musicAccess } = useClient();
   const { openSystemSettings } = useServices();
@@ -28,7 +34,7 @@ export function useMusicAccess() {
     label: t('common:retry'),
     async run() {
       await musicAccess.checkAccess();
-      if (musicAccess.store.getState().status === status) showToast(t('unchanged'));
+      if (musicAccess.store.getState().status === status) showSnackbar(t('unchanged'));
     },
   };
   const settingsActions = openSystemSettings && [

@@ -1,9 +1,18 @@
-import { Screen, sizes, Text, useIsShort, useIsWide } from '@regnal/ui';
+import {
+  MAX_BAR_FONT_SCALE,
+  Screen,
+  sizes,
+  Text,
+  useHasLargeText,
+  useIsShort,
+  useIsWide,
+} from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ReignHeader } from '../../components/reign-header';
+import { SnackbarInset } from '../../components/snackbar-inset';
 import { useClient } from '../../hooks/use-client';
 import { ArtworkBackdrop } from './artwork-backdrop';
 import { FittedArtwork } from './fitted-artwork';
@@ -12,7 +21,7 @@ import { PlayerControls } from './player-controls';
 import { PlayerNotice } from './player-notice';
 import { ShortcutLegend } from './shortcut-legend';
 
-const MIN_ARTWORK_SIZE = 96;
+const MIN_ARTWORK_SIZE = 140;
 const COMPACT_MAX_WIDTH = 520;
 const WIDE_MAX_WIDTH = 1120;
 
@@ -41,24 +50,35 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   const { t } = useTranslation('nowPlaying');
   const { clientType } = useClient();
   const isShort = useIsShort();
+  const hasLargeText = useHasLargeText();
+  const notice = <PlayerNotice onOpenHelp={onOpenHelp} />;
   const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
 
   return (
     <>
       <ReignHeader />
-      <View className={`grow ${isShort ? '-mb-2 gap-2 pt-3' : 'gap-4 pb-3 pt-5'}`}>
+      <View className={`-mb-4 grow ${isShort ? 'gap-2 pt-3' : 'gap-4 pt-5'}`}>
         <View className={`grow justify-center ${isShort ? 'gap-2' : 'gap-3'}`}>
           <FittedArtwork
             style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
           />
           {clientType === 'phone' && (
-            <Text variant="caption" color="mutedForeground" className="text-center">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              color="mutedForeground"
+              className="text-center"
+            >
               {t('longPressHint')}
             </Text>
           )}
         </View>
-        <PlayerNotice onOpenHelp={onOpenHelp} />
-        <PlayerControls onOpenHelp={onOpenHelp} />
+        <SnackbarInset className={isShort ? 'gap-2 pb-2' : 'gap-4 pb-7'}>
+          {!hasLargeText && notice}
+          <PlayerControls onOpenHelp={onOpenHelp} />
+          {/* A notice this tall would push Play out of view. */}
+          {hasLargeText && notice}
+        </SnackbarInset>
       </View>
     </>
   );
@@ -79,7 +99,11 @@ function WideLayout({ onOpenHelp }: LayoutProps) {
           <PlayerControls onOpenHelp={onOpenHelp} />
         </View>
       </View>
-      {clientType === 'web' && <ShortcutLegend />}
+      {clientType === 'web' && (
+        <SnackbarInset className="-mb-4 pb-4">
+          <ShortcutLegend />
+        </SnackbarInset>
+      )}
     </>
   );
 }

@@ -78,6 +78,7 @@ export function LongPressArtwork({ size }: { size: number }) {
         accessible
         role="img"
         aria-label={t('artwork', { title })}
+        accessibilityHint={t('artworkHint')}
         accessibilityActions={[{ name: 'createSentence', label: t('player:createSentence') }]}
         onAccessibilityAction={() => song && requestSentence(song)}
         style={{

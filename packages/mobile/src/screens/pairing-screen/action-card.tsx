@@ -1,7 +1,13 @@
-import { Card, type ColorName, Icon, type IconName, Pressable, Text } from '@regnal/ui';
+import {
+  Card,
+  type ColorName,
+  Icon,
+  type IconName,
+  Pressable,
+  Text,
+  useHasLargeText,
+} from '@regnal/ui';
 import { View } from 'react-native';
-
-import { useHasLargeText } from '../../hooks/use-has-large-text';
 
 interface ActionCardProps {
   icon: IconName;
@@ -23,7 +29,7 @@ export function ActionCard({ icon, title, subtitle, action }: ActionCardProps) {
           <Text variant="bodyMedium" numberOfLines={2} className="text-left">
             {title}
           </Text>
-          <Text variant="caption" color="mutedForeground">
+          <Text variant="caption" color="mutedForeground" numberOfLines={hasLargeText ? 2 : 1}>
             {subtitle}
           </Text>
         </View>

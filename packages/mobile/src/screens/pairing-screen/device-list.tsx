@@ -9,7 +9,7 @@ import { ConfirmationSheet } from '../../components/confirmation-sheet';
 import { useClient } from '../../hooks/use-client';
 import { useNow } from '../../hooks/use-now';
 import { formatRelativeTime } from '../../i18n/format';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 import { ActionCard } from './action-card';
 
 export function DeviceList() {
@@ -21,7 +21,7 @@ export function DeviceList() {
 
   async function deleteDevice(deviceId: string) {
     await account.deleteDevice(deviceId);
-    showToast(t('deleted'));
+    showSnackbar(t('deleted'));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { Button, Card, NumberedSteps, Screen, SectionLabel, StatusView } from '@regnal/ui';
+import { Button, Card, NumberedSteps, Screen, SectionHeading, StatusView } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,14 +17,14 @@ export function PairingScreen() {
         <PairingStatus />
       </Card>
       <View className="gap-3">
-        <SectionLabel>{t('steps.heading')}</SectionLabel>
+        <SectionHeading>{t('steps.heading')}</SectionHeading>
         <NumberedSteps
           steps={[t('steps.download'), t('steps.enterCode'), t('steps.executeWarrant')]}
         />
         <DownloadLinkCard />
       </View>
       <View className="gap-3">
-        <SectionLabel>{t('devices.heading')}</SectionLabel>
+        <SectionHeading>{t('devices.heading')}</SectionHeading>
         <DeviceList />
       </View>
     </Screen>

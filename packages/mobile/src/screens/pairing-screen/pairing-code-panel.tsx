@@ -1,4 +1,13 @@
-import { Button, CodeCells, Icon, Pressable, ProgressBar, Spinner, Text } from '@regnal/ui';
+import {
+  Button,
+  CodeCells,
+  formatDuration,
+  Icon,
+  Pressable,
+  ProgressBar,
+  Spinner,
+  Text,
+} from '@regnal/ui';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +17,6 @@ import { useClient } from '../../hooks/use-client';
 import { useNow } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
 import { getErrorText } from '../../i18n/error-text';
-import { formatDuration } from '../../i18n/format';
 import { useCopyText } from './use-copy-text';
 
 /** Requests a code when it mounts, and another whenever one expires. */

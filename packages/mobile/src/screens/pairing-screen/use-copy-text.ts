@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { useRunAction } from '../../hooks/use-action';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
 /** Returns a function that puts `text` on the clipboard, then shows `message`. */
 export function useCopyText(): (text: string, message: string) => Promise<void> {
@@ -9,6 +9,6 @@ export function useCopyText(): (text: string, message: string) => Promise<void> 
   return (text, message) =>
     runAction(async () => {
       if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false.');
-      showToast(message);
+      showSnackbar(message);
     });
 }

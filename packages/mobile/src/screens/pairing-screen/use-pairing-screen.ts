@@ -1,7 +1,7 @@
 import type { PairedDevice } from '@regnal/core';
+import { useAnnouncement } from '@regnal/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useClient, useIsUnlocked } from '../../hooks/use-client';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
@@ -17,7 +17,15 @@ function findNewDevice(
   );
 }
 
-export function usePairingScreen() {
+interface PairingModel {
+  isUnlocked: boolean;
+  /** The Mac that paired while the screen was open. */
+  newDeviceName: string | null;
+  restartPairing(): void;
+  requestUnlock(): void;
+}
+
+export function usePairingScreen(): PairingModel {
   const { t } = useTranslation('pairing');
   const { account } = useClient();
   const isUnlocked = useIsUnlocked();
@@ -28,12 +36,11 @@ export function usePairingScreen() {
     () =>
       account.store.subscribe((state, previousState) => {
         const device = findNewDevice(state.devices, previousState.devices);
-        if (!device) return;
-        setNewDeviceName(device.name);
-        AccessibilityInfo.announceForAccessibility(t('paired.title', { name: device.name }));
+        if (device) setNewDeviceName(device.name);
       }),
-    [account, t],
+    [account],
   );
+  useAnnouncement(newDeviceName && t('paired.title', { name: newDeviceName }));
 
   const restartPairing = () => setNewDeviceName(null);
 

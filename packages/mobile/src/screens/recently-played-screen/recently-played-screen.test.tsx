@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeClient } from '../../testing/fake-client';
 import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
+import { buildSentence } from '../../testing/sentence-factory';
 import { RecentlyPlayedScreen } from '.';
 
 const harbor = buildLibrarySong({ libraryId: 'i.harbor', title: 'Harbor' });
@@ -72,6 +73,25 @@ it('counts the songs whose details are unavailable', async () => {
   await renderScreen(<RecentlyPlayedScreen />, { client: createClient(['i.deleted']) });
 
   expect(await screen.findByText('The details of 1 song aren’t available.')).toBeOnTheScreen();
+});
+
+it('lists the songs that the device knows while Apple Music cannot answer', async () => {
+  const client = createClient(['i.deleted', 'i.harbor']);
+  client.library.getSongs.mockRejectedValue(new AppError('music_request_failed', 'Offline.'));
+  client.library.getKnownSongs.mockResolvedValue([harbor]);
+
+  await renderScreen(<RecentlyPlayedScreen />, { client });
+
+  expect(await screen.findByText('Harbor')).toBeOnTheScreen();
+  expect(screen.getByText('The details of 1 song aren’t available.')).toBeOnTheScreen();
+});
+
+it('names a struck song although it has left the library', async () => {
+  const sentences = { sentences: [buildSentence('Tide', { state: 'struck' })] };
+
+  await renderScreen(<RecentlyPlayedScreen />, { client: createClient(['i.Tide'], { sentences }) });
+
+  expect(await screen.findByText('Tide')).toBeOnTheScreen();
 });
 
 it('shows the empty state before the first song', async () => {

@@ -25,7 +25,7 @@ export function ReignStats({ reignNumber, fraction }: ReignStatsProps) {
   return (
     <StatGrid
       variant="glass"
-      columnCount={3}
+      maxColumnCount={3}
       stats={[
         { label: t('banished'), value: formatNumber(scaleValue(counts.banishedCount)) },
         { label: t('pardoned'), value: formatNumber(scaleValue(counts.pardonedCount)) },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { AppErrorCode } from '@regnal/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +8,17 @@ import { useClient } from '../../hooks/use-client';
 import { useHaptics } from '../../hooks/use-haptics';
 import { useOpenShareCard } from '../../hooks/use-open-share-card';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
-import { showToast } from '../../stores/toast-store';
+import { hideSnackbar, showSnackbar } from '../../stores/snackbar-store';
 
-export function useReignComplete() {
+interface ReignCompleteModel {
+  isRunning: boolean;
+  errorCode: AppErrorCode | null;
+  beginNextReign(): void;
+  openShareCard(reignNumber: number): void;
+  openStats(): void;
+}
+
+export function useReignComplete(): ReignCompleteModel {
   const { t } = useTranslation('reignComplete');
   const { reign } = useClient();
   const navigation = useNavigation();
@@ -19,6 +28,8 @@ export function useReignComplete() {
   const { runAction, isRunning, errorCode } = useTrackedAction();
 
   useEffect(() => playHaptic('success'), [playHaptic]);
+  // The message about the last song would cover the buttons.
+  useEffect(hideSnackbar, []);
 
   return {
     isRunning,
@@ -26,7 +37,7 @@ export function useReignComplete() {
     beginNextReign: () =>
       requireUnlock('nextReign', () =>
         runAction(async () => {
-          if (!(await reign.beginNextReign())) showToast(t('noEligibleSongs'));
+          if (!(await reign.beginNextReign())) showSnackbar(t('noEligibleSongs'));
         }),
       ),
     openShareCard,

@@ -5,12 +5,14 @@ import {
   ScreenHeader,
   SegmentedControl,
   StatusView,
+  useHasLargeText,
   useIsShort,
   useIsWide,
 } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SnackbarInset } from '../../components/snackbar-inset';
 import { useOpenShareCard } from '../../hooks/use-open-share-card';
 import { EmptyState } from './empty-state';
 import { ListNotices } from './list-notices';
@@ -26,6 +28,7 @@ export function SentenceListScreen() {
   const { t } = useTranslation('sentenceList');
   const openShareCard = useOpenShareCard();
   const isShort = useIsShort();
+  const hasLargeText = useHasLargeText();
   const isWide = useIsWide();
   const screen = useSentenceListScreen();
   const { query, selectedState, sentencesByState } = screen;
@@ -89,13 +92,30 @@ export function SentenceListScreen() {
           />
         </View>
       }
-      footer={hasWarrantButton && !isWide && <WarrantButton size={isShort ? 'small' : 'regular'} />}
+      footer={
+        hasWarrantButton &&
+        !isWide &&
+        !hasLargeText && (
+          <SnackbarInset className="-mb-4 pb-4">
+            <WarrantButton size={isShort ? 'small' : 'regular'} />
+          </SnackbarInset>
+        )
+      }
     >
       {hasRows ? (
         <SentenceList
           key={selectedState}
           sentences={sentences}
           query={screen.appliedQuery}
+          header={
+            hasWarrantButton &&
+            !isWide &&
+            hasLargeText && (
+              <View className="pb-3">
+                <WarrantButton size="small" />
+              </View>
+            )
+          }
           onSelect={screen.setSelectedSentenceId}
           onRevoke={screen.revokeSentence}
         />

@@ -1,7 +1,7 @@
 import type { FailedChange, SentenceRow } from '@regnal/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useClient } from '../../hooks/use-client';
@@ -15,6 +15,8 @@ interface SentenceListProps {
   sentences: readonly SentenceRow[];
   /** The list returns to its top when `query` changes. */
   query: string;
+  /** Scrolls with the rows. */
+  header: ReactNode;
   onSelect(sentenceId: string): void;
   onRevoke(sentence: SentenceRow): void;
 }
@@ -23,7 +25,7 @@ function indexByLibraryId(changes: readonly FailedChange[]): Map<string, FailedC
   return new Map(changes.flatMap((change) => change.libraryIds.map((id) => [id, change])));
 }
 
-export function SentenceList({ sentences, query, onSelect, onRevoke }: SentenceListProps) {
+export function SentenceList({ sentences, query, header, onSelect, onRevoke }: SentenceListProps) {
   const hasLayout = useHasLayout();
   const now = useNow();
   const listRef = useRef<FlashListRef<SentenceRow>>(null);
@@ -36,6 +38,12 @@ export function SentenceList({ sentences, query, onSelect, onRevoke }: SentenceL
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
+  // In a browser, `keyboardDismissMode` would also blur the search field on `scrollToTop`.
+  function handleDragStart() {
+    Keyboard.dismiss();
+    setSwipedSentenceId(null);
+  }
+
   // If rows measure 0, FlashList renders every one of them to fill the viewport.
   if (!hasLayout) return null;
 
@@ -45,11 +53,11 @@ export function SentenceList({ sentences, query, onSelect, onRevoke }: SentenceL
       data={sentences}
       keyExtractor={(sentence) => sentence.id}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => setSwipedSentenceId(null)}
+      onScrollBeginDrag={handleDragStart}
       ListHeaderComponent={
         <View className="px-gutter">
+          {header}
           <ListNotices visibleSentences={sentences} />
         </View>
       }

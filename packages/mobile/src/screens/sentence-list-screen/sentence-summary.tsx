@@ -1,9 +1,8 @@
 import type { SentenceRow } from '@regnal/core';
-import { Icon, Pressable, SongRow, Text, useIsWide } from '@regnal/ui';
+import { Icon, Pressable, SongRow, Text, useHasLargeText, useIsWide } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { formatArtist, formatDate, formatTitle } from '../../i18n/format';
 import { getSentenceStatus, STATUS_COLORS } from './sentence-status';
 import { useIsSentencePending } from './use-is-sentence-pending';

@@ -6,8 +6,7 @@ import { useStore } from 'zustand';
 
 import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
-import { formatTitle } from '../../i18n/format';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 import { isDisconnected } from './sync-status';
 
 function groupByState(sentences: readonly SentenceRow[]): Record<SentenceState, SentenceRow[]> {
@@ -16,7 +15,21 @@ function groupByState(sentences: readonly SentenceRow[]): Record<SentenceState, 
   return groups;
 }
 
-export function useSentenceListScreen() {
+interface SentenceListModel {
+  isLoaded: boolean;
+  /** Null while the search field is closed. */
+  query: string | null;
+  appliedQuery: string;
+  selectedState: SentenceState;
+  sentencesByState: Record<SentenceState, SentenceRow[]>;
+  selectedSentence: SentenceRow | undefined;
+  setQuery(query: string | null): void;
+  setSelectedState(state: SentenceState): void;
+  setSelectedSentenceId(sentenceId: string | null): void;
+  revokeSentence(sentence: SentenceRow): void;
+}
+
+export function useSentenceListScreen(): SentenceListModel {
   const { t } = useTranslation('sentenceList');
   const client = useClient();
   const runAction = useRunAction();
@@ -24,7 +37,6 @@ export function useSentenceListScreen() {
   const sentences = useStore(client.sentences.store, (state) => state.sentences);
   const [selectedState, setSelectedState] = useState<SentenceState>('awaiting');
   const [selectedSentenceId, setSelectedSentenceId] = useState<string | null>(null);
-  /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
 
   // Not deferred: FlashList updates its layout during render, and crashes if React discards one.
@@ -39,11 +51,7 @@ export function useSentenceListScreen() {
       setSelectedSentenceId(null);
       void runAction(async () => {
         await client.sentences.revokeSentence(sentence.id);
-        showToast(
-          isDisconnected(client.sync)
-            ? t('revocation.queued')
-            : t('revocation.requested', { title: formatTitle(sentence) }),
-        );
+        showSnackbar(t(isDisconnected(client.sync) ? 'revocation.queued' : 'revocation.requested'));
       });
     },
     [client, runAction, t],

@@ -7,7 +7,7 @@ import { ConfirmationSheet } from '../../components/confirmation-sheet';
 import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 import { isDisconnected } from './sync-status';
 
 export function WarrantButton({ size }: Pick<ButtonProps, 'size'>) {
@@ -20,7 +20,7 @@ export function WarrantButton({ size }: Pick<ButtonProps, 'size'>) {
 
   async function submitWarrant() {
     await sentences.submitWarrant();
-    showToast(t(isDisconnected(sync) ? 'queued' : 'submitted'));
+    showSnackbar(t(isDisconnected(sync) ? 'queued' : 'submitted'));
   }
 
   function submitOrExplainWarrant() {

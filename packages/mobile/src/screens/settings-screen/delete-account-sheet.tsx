@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/confirmation-sheet';
 import { useIsUnlocked } from '../../hooks/use-client';
 import { useApp } from '../../hooks/use-services';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
 export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
@@ -13,7 +13,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
 
   async function deleteAccount() {
     await app.deleteAccount();
-    showToast(t('done'));
+    showSnackbar(t('done'));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { RowGroup, Screen, ScreenHeader, SectionLabel, SettingsRow, Text } from '@regnal/ui';
+import { RowGroup, Screen, ScreenHeader, SectionHeading, SettingsRow, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ export function SettingsScreen() {
         <UnlockCard />
 
         <View className="gap-2">
-          <SectionLabel>{t('library')}</SectionLabel>
+          <SectionHeading>{t('library')}</SectionHeading>
           <RowGroup>
             <LibraryScanRow />
             <SettingsRow
@@ -39,7 +39,7 @@ export function SettingsScreen() {
         </View>
 
         <View className="gap-2">
-          <SectionLabel>{t('account')}</SectionLabel>
+          <SectionHeading>{t('account')}</SectionHeading>
           <RowGroup>
             {hasAppleSignIn && (
               <SettingsRow icon="mail" label={t('linkEmail')} onPress={screen.openLinkEmail} />

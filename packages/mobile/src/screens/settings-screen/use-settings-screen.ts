@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Account } from '@regnal/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,23 @@ import { useServices } from '../../hooks/use-services';
 
 const EXPORT_FILE_NAME = 'regnal-export.json';
 
-export function useSettingsScreen() {
+type SheetName = 'signOut' | 'deleteAccount';
+
+interface SettingsModel {
+  account: Account;
+  deviceCount: number;
+  isExporting: boolean;
+  visibleSheet: SheetName | null;
+  setVisibleSheet(name: SheetName): void;
+  closeSheet(): void;
+  exportAccount(): Promise<void>;
+  openPairing(): void;
+  openUnplayableSongs(): void;
+  openStoredData(): void;
+  openLinkEmail(): void;
+}
+
+export function useSettingsScreen(): SettingsModel {
   const navigation = useNavigation();
   const client = useClient();
   const { sharing } = useServices();
@@ -17,7 +34,7 @@ export function useSettingsScreen() {
   const runAction = useRunAction();
   const account = useStore(client.account.store, (state) => state.account);
   const deviceCount = useStore(client.account.store, (state) => state.devices.length);
-  const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportAccount() {

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
-import { createShareCard, findReignSource } from '@regnal/core/stats';
+import type { AppErrorCode } from '@regnal/core';
+import { createShareCard, findReignSource, type ShareCard } from '@regnal/core/stats';
 import { type RefObject, useState } from 'react';
 import type { ViewInstance } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,9 +13,24 @@ import { useSongRecords } from '../../hooks/use-song-records';
 import type { RootScreenProps } from '../../navigation/routes';
 import { captureCard } from './card-capture';
 
-export type SourceType = 'reign' | 'sentenceList';
+type SourceType = 'reign' | 'sentenceList';
 
-export function useShareCardScreen(captureViewRef: RefObject<ViewInstance | null>) {
+interface ShareCardModel {
+  card: ShareCard;
+  isLoaded: boolean;
+  isRedacted: boolean;
+  isSharing: boolean;
+  errorCode: AppErrorCode | null;
+  reignNumber: number | undefined;
+  reignNumbers: number[];
+  sourceType: SourceType;
+  setIsRedacted(isRedacted: boolean): void;
+  setReignNumber(reignNumber: number): void;
+  setSourceType(sourceType: SourceType): void;
+  shareCard(): void;
+}
+
+export function useShareCardScreen(captureViewRef: RefObject<ViewInstance | null>): ShareCardModel {
   const requestedNumber = useRoute<RootScreenProps<'ShareCard'>['route']>().params?.reignNumber;
   const { sharing } = useServices();
   const reigns = useStore(useClient().reign.store);

@@ -8,7 +8,7 @@ import { StatusScreen } from '../../components/status-screen';
 import { useRunAction, useTrackedAction } from '../../hooks/use-action';
 import { useApp, useServices } from '../../hooks/use-services';
 import { buildAppSignInUrl } from '../../session/sign-in-url';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
 interface SignInLinkScreenProps {
   token: string;
@@ -29,7 +29,7 @@ export function SignInLinkScreen({ token, activateTab, onDismiss }: SignInLinkSc
   async function verifyLink() {
     await activateTab();
     await app.verifySignInLink(token);
-    if (isSignedIn) showToast(t('confirmed'));
+    if (isSignedIn) showSnackbar(t('confirmed'));
     onDismiss();
   }
 

@@ -1,10 +1,9 @@
 import { getBanishedPercent, type SongCounts } from '@regnal/core/stats';
-import { Card, colors, SectionLabel, Text } from '@regnal/ui';
+import { Card, colors, SectionHeading, Text, useHasLargeText } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useHasLargeText } from '../../hooks/use-has-large-text';
 import { formatPercent } from '../../i18n/format';
 
 const RING_SIZE = 104;
@@ -61,7 +60,7 @@ export function BanishedPercentCard({ counts }: { counts: SongCounts }) {
         </Text>
       </View>
       <View className="shrink gap-1.5">
-        <SectionLabel>{t('label')}</SectionLabel>
+        <SectionHeading>{t('label')}</SectionHeading>
         <Text>{describeCounts(counts)}</Text>
       </View>
     </Card>

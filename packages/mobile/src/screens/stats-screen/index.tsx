@@ -1,4 +1,12 @@
-import { Screen, ScreenHeader, SectionLabel, sizes, StatGrid, StatusView, Text } from '@regnal/ui';
+import {
+  Screen,
+  ScreenHeader,
+  SectionHeading,
+  sizes,
+  StatGrid,
+  StatusView,
+  Text,
+} from '@regnal/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +42,7 @@ export function StatsScreen() {
         </View>
       </View>
       {currentReign && <ReignProgressCard reign={currentReign} now={now} />}
-      <SectionLabel className="mb-1 mt-2">{t('pastReigns.heading')}</SectionLabel>
+      <SectionHeading className="mb-1 mt-2">{t('pastReigns.heading')}</SectionHeading>
     </View>
   );
 

@@ -1,4 +1,10 @@
-import { countSongs, getDaysSinceFirstReign } from '@regnal/core/stats';
+import type { ReignProgress, ReignSummary } from '@regnal/core';
+import {
+  countSongs,
+  getDaysSinceFirstReign,
+  type SongCounts,
+  type SongRecords,
+} from '@regnal/core/stats';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,7 +12,17 @@ import { useClient } from '../../hooks/use-client';
 import { useNow } from '../../hooks/use-now';
 import { useSongRecords } from '../../hooks/use-song-records';
 
-export function useStatsScreen() {
+interface StatsModel {
+  now: number;
+  records: SongRecords & { isLoaded: boolean };
+  currentReign: ReignProgress | null;
+  counts: SongCounts;
+  /** Newest first. */
+  pastReigns: ReignSummary[];
+  daysSinceFirstReign: number;
+}
+
+export function useStatsScreen(): StatsModel {
   const { account, reign } = useClient();
   const now = useNow();
   const records = useSongRecords();

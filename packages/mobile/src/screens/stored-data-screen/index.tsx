@@ -1,4 +1,4 @@
-import { Icon, type IconName, RowGroup, Screen, SectionLabel, Text } from '@regnal/ui';
+import { Icon, type IconName, RowGroup, Screen, SectionHeading, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,7 +38,7 @@ export function StoredDataScreen() {
       </View>
       {SECTIONS.map(({ headingKey, items }) => (
         <View key={headingKey} className="gap-2">
-          <SectionLabel>{t(headingKey)}</SectionLabel>
+          <SectionHeading>{t(headingKey)}</SectionHeading>
           <RowGroup>
             {items.map(({ key, icon }) => (
               <View key={key} accessible className="flex-row gap-3 px-4 py-3.5">

@@ -1,11 +1,11 @@
-import { Button, Icon, type IconName, Sheet, Text } from '@regnal/ui';
+import { Button, Icon, type IconName, LogoIcon, RaysBackdrop, Sheet, Text } from '@regnal/ui';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PurchaseControls } from '../../components/purchase-controls';
 import { useIsUnlocked } from '../../hooks/use-client';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 import { closeUnlockSheet, completeUnlockRequest, useUnlockStore } from '../../stores/unlock-store';
 
 const BENEFITS = [
@@ -23,7 +23,7 @@ export function UnlockSheet() {
   // The account decides, so that a late approval or another device's purchase also continues.
   useEffect(() => {
     if (request && isUnlocked) {
-      showToast(t('unlocked'));
+      showSnackbar(t('unlocked'));
       completeUnlockRequest();
     }
   }, [request, isUnlocked, t]);
@@ -31,12 +31,18 @@ export function UnlockSheet() {
   if (!request) return null;
 
   return (
-    <Sheet isVisible title={t('title')} onClose={closeUnlockSheet}>
-      <Text color="mutedForeground">{t(`reasons.${request.feature}`)}</Text>
+    <Sheet
+      isVisible
+      title={t('title')}
+      icon={<LogoIcon size={32} />}
+      backdrop={<RaysBackdrop centerY={-40} diameter={560} />}
+      onClose={closeUnlockSheet}
+    >
+      <Text>{t(`reasons.${request.feature}`)}</Text>
       <View role="list" className="gap-3">
         {BENEFITS.map(({ key, icon }) => (
           <View key={key} role="listitem" className="flex-row items-center gap-3">
-            <View className="size-8 items-center justify-center rounded-full bg-accent-surface">
+            <View className="size-8 items-center justify-center rounded-full bg-glass">
               <Icon name={icon} size={16} color="accent" />
             </View>
             <Text className="flex-1">{t(`benefits.${key}`)}</Text>

@@ -1,10 +1,10 @@
-import { Button, Text, TextField } from '@regnal/ui';
+import { Button, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionError } from '../../components/action-error';
+import { EmailField } from '../../components/email-field';
 import { useServices } from '../../hooks/use-services';
-import { getErrorText } from '../../i18n/error-text';
 import type { WelcomeModel } from './use-welcome';
 
 export function SignInForm({ model }: { model: WelcomeModel }) {
@@ -35,18 +35,11 @@ export function SignInForm({ model }: { model: WelcomeModel }) {
           </View>
         </>
       )}
-      <TextField
-        label={t('email')}
-        icon="mail"
+      <EmailField
         value={model.email}
-        error={linkRequest.errorCode && getErrorText(linkRequest.errorCode)}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onChangeText={model.changeEmail}
-        onSubmitEditing={model.requestLink}
+        errorCode={linkRequest.errorCode}
+        onChange={model.changeEmail}
+        onSubmit={model.requestLink}
       />
       <Button
         variant={appleSignIn ? 'secondary' : 'primary'}

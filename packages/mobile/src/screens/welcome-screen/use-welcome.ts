@@ -1,11 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTrackedAction } from '../../hooks/use-action';
+import { type TrackedAction, useTrackedAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-services';
-import { showToast } from '../../stores/toast-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
-export function useWelcome() {
+export interface WelcomeModel {
+  email: string;
+  isLinkSent: boolean;
+  linkRequest: TrackedAction;
+  appleSignIn: TrackedAction;
+  changeEmail(text: string): void;
+  showForm(): void;
+  requestLink(): Promise<void>;
+  signInWithApple(): Promise<void>;
+}
+
+export function useWelcome(): WelcomeModel {
   const { t } = useTranslation('welcome');
   const app = useApp();
   const [email, setEmail] = useState('');
@@ -29,11 +40,9 @@ export function useWelcome() {
     requestLink: () =>
       linkRequest.runAction(async () => {
         await app.requestSignInLink(email);
-        if (isLinkSent) showToast(t('linkSent.resent'));
+        if (isLinkSent) showSnackbar(t('linkSent.resent'));
         setIsLinkSent(true);
       }),
     signInWithApple: () => appleSignIn.runAction(() => app.signInWithApple()),
   };
 }
-
-export type WelcomeModel = ReturnType<typeof useWelcome>;

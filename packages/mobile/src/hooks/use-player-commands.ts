@@ -4,7 +4,7 @@ import { useRunAction } from './use-action';
 import { useClient } from './use-client';
 import { useRequireUnlock } from './use-require-unlock';
 
-interface PlaybackActions {
+interface PlayerCommands {
   play(): void;
   pause(): void;
   togglePlayback(): void;
@@ -13,7 +13,7 @@ interface PlaybackActions {
 }
 
 /** Playback is free on a phone, and needs the unlock on the web client. */
-export function usePlaybackActions(): PlaybackActions {
+export function usePlayerCommands(): PlayerCommands {
   const { clientType, playback } = useClient();
   const requireUnlock = useRequireUnlock();
   const runAction = useRunAction();

@@ -57,14 +57,19 @@ function Option({ title, details, isSelected, isDisabled = false, onSelect }: Op
   );
 }
 
-interface PickDialogProps {
+interface TrackChoiceDialogProps {
   row: QueueRow;
   match: Extract<TrackMatch, { type: 'ambiguous' }>;
   reservedTrackIds: Set<string>;
   onClose(): void;
 }
 
-export function PickDialog({ row, match, reservedTrackIds, onClose }: PickDialogProps) {
+export function TrackChoiceDialog({
+  row,
+  match,
+  reservedTrackIds,
+  onClose,
+}: TrackChoiceDialogProps) {
   const { t } = useTranslation('companion', { keyPrefix: 'pick' });
   const { getTitle, getDetails } = useSongText();
   const bridge = useBridge();

@@ -1,0 +1,37 @@
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
+
+import { colors, durations, radii, sizes } from '../tokens';
+import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
+
+export interface SnackbarProps {
+  message: string;
+  /** The distance in points from the bottom of the parent view. */
+  bottom: number;
+  onDismiss(): void;
+}
+
+/** Lets touches through to what it covers. */
+export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
+  useAnnouncement(message);
+
+  return (
+    <PaperSnackbar
+      visible
+      duration={durations.snackbar}
+      onDismiss={onDismiss}
+      wrapperStyle={{ bottom, paddingBottom: 0, alignItems: 'center', pointerEvents: 'none' }}
+      style={{
+        maxWidth: sizes.form,
+        marginHorizontal: sizes.gutter,
+        borderRadius: radii.card,
+        borderWidth: 1,
+        borderColor: colors.glass,
+      }}
+    >
+      <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        {message}
+      </Text>
+    </PaperSnackbar>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { durations, sizes } from '../tokens';
+import { Entrance } from './entrance';
+import { Text } from './text';
+import type { SnackbarProps } from './snackbar';
+
+/** Paper's snackbar asks for the native animation driver, which logs a warning in a browser. */
+export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, durations.snackbar);
+    return () => clearTimeout(timer);
+  }, [onDismiss]);
+
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-gutter items-center pb-2"
+      style={{ bottom }}
+    >
+      <Entrance offset={12} style={{ width: '100%', maxWidth: sizes.form }}>
+        <View role="alert" className="rounded-card border border-glass bg-selected px-4 py-3.5">
+          <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+            {message}
+          </Text>
+        </View>
+      </Entrance>
+    </View>
+  );
+}
