@@ -1,4 +1,4 @@
-/** A batch of this size takes a few milliseconds on a phone, so the UI stays responsive. */
+/** This many set or map operations take well under 100 ms without a JIT compiler. */
 const BATCH_SIZE = 20_000;
 
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
@@ -13,14 +13,26 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Calls `visit` for each item, and yields to the event loop between batches. */
+/** Calls `visit` for each item. If there are several batches, each runs in a task of its own. */
 export async function forEachInBatches<T>(
   items: readonly T[],
   visit: (item: T) => void,
   batchSize = BATCH_SIZE,
 ): Promise<void> {
-  for (const [index, batch] of splitIntoChunks(items, batchSize).entries()) {
-    if (index > 0) await yieldToEventLoop();
+  if (items.length <= batchSize) return items.forEach(visit);
+  for (const batch of splitIntoChunks(items, batchSize)) {
+    await yieldToEventLoop();
     batch.forEach(visit);
   }
+  await yieldToEventLoop();
+}
+
+/** Filters `items` with `forEachInBatches`. */
+export async function filterInBatches<T>(
+  items: readonly T[],
+  predicate: (item: T) => boolean,
+): Promise<T[]> {
+  const matches: T[] = [];
+  await forEachInBatches(items, (item) => predicate(item) && matches.push(item));
+  return matches;
 }

@@ -99,6 +99,7 @@ export class PlaybackService implements PlaybackApi {
 
   handleOrderChange(): void {
     this.isOrderChanged = true;
+    this.options.planner.handleOrderChange();
     this.engine.invalidateWindow();
     this.refresh().catch(this.options.logError);
   }

@@ -7,6 +7,8 @@ export const MAX_UPCOMING_COUNT = 99;
 export class QueuePlanner {
   /** Null while online, when every song can stream. */
   private downloadedLibraryIds: ReadonlySet<string> | null = null;
+  /** While offline, the remaining entries that are downloaded, in play order. Built on demand. */
+  private downloadedEntryIds: Set<string> | null = null;
   private readonly failedEntryIds = new Set<string>();
 
   constructor(private readonly reign: LocalReign) {}
@@ -18,7 +20,12 @@ export class QueuePlanner {
   /** A change of connectivity also gives the failed entries another attempt. */
   setDownloadedSongs(libraryIds: readonly string[] | null): void {
     this.downloadedLibraryIds = libraryIds && new Set(libraryIds);
+    this.handleOrderChange();
     this.clearFailures();
+  }
+
+  handleOrderChange(): void {
+    this.downloadedEntryIds = null;
   }
 
   recordFailure(entryId: string): void {
@@ -34,13 +41,19 @@ export class QueuePlanner {
   }
 
   listUpcomingEntryIds(currentEntryId: string | null, limit: number): string[] {
-    if (!this.reign.isRunning) return [];
-    return this.reign.order.listNextEntryIds(
-      limit,
-      (entryId) =>
-        this.isReachable(entryId) &&
-        entryId !== currentEntryId &&
-        !this.failedEntryIds.has(entryId),
-    );
+    const { order, isRunning } = this.reign;
+    if (!isRunning) return [];
+    const isCandidate = (entryId: string): boolean =>
+      entryId !== currentEntryId && !this.failedEntryIds.has(entryId);
+    if (!this.downloadedLibraryIds) return order.listNextEntryIds(limit, isCandidate);
+
+    this.downloadedEntryIds ??= new Set(order.findRemainingEntryIds(this.downloadedLibraryIds));
+    const entryIds: string[] = [];
+    for (const entryId of this.downloadedEntryIds) {
+      if (entryIds.length === limit) break;
+      if (!order.isRemaining(entryId)) this.downloadedEntryIds.delete(entryId);
+      else if (isCandidate(entryId)) entryIds.push(entryId);
+    }
+    return entryIds;
   }
 }

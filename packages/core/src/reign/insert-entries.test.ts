@@ -12,7 +12,7 @@ test('makes every interleaving equally likely', () => {
   const counts = new Map();
 
   for (let index = 0; index < 6_000; index++) {
-    const entries = assignRandomSortKeys(['x', 'y'], remainingEntries, getRandomBytes);
+    const entries = assignRandomSortKeys(['x', 'y'], [7, 900], getRandomBytes);
     const order = [...remainingEntries, ...entries].sort(compareEntries);
     const key = order.map(({ entryId }) => entryId).join('');
     counts.set(key, (counts.get(key) ?? 0) + 1);

@@ -20,8 +20,6 @@ import {
 import type { ReignStoreState } from './types';
 
 const RECENT_SONG_COUNT = 50;
-/** Above this many consumed events at once, one rebuild is faster than removing each entry. */
-const MAX_INCREMENTAL_EVENT_COUNT = 100;
 
 interface LocalReignOptions {
   database: UserDatabase;
@@ -41,7 +39,7 @@ export class LocalReign {
   readonly records: ReignRecords;
   /** Serializes the changes that span several tasks: scans, merges and new reigns. */
   readonly structureQueue = new TaskQueue();
-  order = new ReignOrder([]);
+  order = ReignOrder.createEmpty();
   private unavailableSongs: StoredValue<UnavailableSongs> | null = null;
 
   constructor(private readonly options: LocalReignOptions) {
@@ -70,7 +68,8 @@ export class LocalReign {
     if (!this.header) return;
 
     const { id, baseSongCount } = this.header;
-    const order = new ReignOrder(await readBaseOrder(database.storage.chunks, id, baseSongCount));
+    const baseOrder = await readBaseOrder(database.storage.chunks, id, baseSongCount);
+    const order = await ReignOrder.create(baseOrder);
     await consumedLog.load();
     await insertedLog.load();
     await forEachInBatches(consumedLog.items, (entryId) => order.addConsumedEvent(entryId));
@@ -87,12 +86,19 @@ export class LocalReign {
     this.rebuildOrder();
   }
 
-  /** Switches to another reign, whose base order is already stored. Call `rebuildOrder` next. */
-  replaceReign(header: Omit<ReignHeader, 'earlierLibraryIds'>, order: ReignOrder): void {
+  /**
+   * Switches to another reign, whose base order is already stored. `order` and the server already
+   * have `consumedEntryIds`. Call `rebuildOrder` next.
+   */
+  replaceReign(
+    header: Omit<ReignHeader, 'earlierLibraryIds'>,
+    order: ReignOrder,
+    consumedEntryIds: readonly string[] = [],
+  ): void {
     this.records.header.set({ ...header, earlierLibraryIds: this.listRecentLibraryIds() });
-    this.records.consumedLog.replace([]);
+    this.records.consumedLog.replace(consumedEntryIds);
     this.records.insertedLog.replace([]);
-    this.records.sentEventCounts.set([0, 0]);
+    this.records.sentEventCounts.set([consumedEntryIds.length, 0]);
     this.order = order;
   }
 
@@ -106,14 +112,8 @@ export class LocalReign {
 
   /** Adds another device's plays. Returns the ones that are new here. */
   addConsumedEvents(entryIds: readonly string[]): string[] {
-    const { order } = this;
-    const isIncremental = entryIds.length <= MAX_INCREMENTAL_EVENT_COUNT;
-    const newEntryIds = entryIds.filter(
-      (entryId) =>
-        (isIncremental && order.consumeEntry(entryId)) || order.addConsumedEvent(entryId),
-    );
+    const newEntryIds = entryIds.filter((entryId) => this.order.addConsumedEvent(entryId));
     this.records.consumedLog.append(newEntryIds);
-    if (!isIncremental) order.rebuild();
     return newEntryIds;
   }
 
@@ -125,16 +125,11 @@ export class LocalReign {
   }
 
   /** Inserts, at random unplayed indexes, those `libraryIds` that are eligible and have no entry. */
-  insertMissingSongs(libraryIds: Iterable<string>): void {
-    this.insertEntries(this.order.findMissingEntryIds(libraryIds));
-  }
-
-  insertEntries(entryIds: readonly string[]): void {
+  insertMissingSongs(libraryIds: readonly string[]): void {
+    const entryIds = this.order.findMissingEntryIds(libraryIds);
     if (entryIds.length === 0) return;
-    const remainingEntries = this.order.listRemainingEntries();
-    this.addInsertedEvents(
-      assignRandomSortKeys(entryIds, remainingEntries, this.options.getRandomBytes),
-    );
+    const sortKeys = this.order.listRemainingSortKeys();
+    this.addInsertedEvents(assignRandomSortKeys(entryIds, sortKeys, this.options.getRandomBytes));
     this.order.rebuild();
     this.publishOrder();
   }
@@ -190,17 +185,14 @@ export class LocalReign {
   }
 
   getExcludedLibraryIds(): Set<string> {
-    return new Set([
-      ...this.sentenceState.banishedLibraryIds,
-      ...this.unavailable.get().libraryIds,
-    ]);
+    const libraryIds = new Set(this.sentenceState.banishedLibraryIds);
+    for (const libraryId of this.unavailable.get().libraryIds) libraryIds.add(libraryId);
+    return libraryIds;
   }
 
   /** Returns every song that this reign has heard of, eligible or not. */
-  getKnownLibraryIds(): Set<string> {
-    const libraryIds = this.order.getKnownLibraryIds();
-    for (const libraryId of this.listSparedLibraryIds()) libraryIds.add(libraryId);
-    return libraryIds;
+  listKnownLibraryIds(): string[] {
+    return this.order.listKnownLibraryIds(this.listSparedLibraryIds());
   }
 
   listRecentLibraryIds(): string[] {

@@ -1,4 +1,4 @@
-import { forEachInBatches, yieldToEventLoop } from '../async';
+import { filterInBatches, forEachInBatches, yieldToEventLoop } from '../async';
 import { generateUuid } from '../ids';
 import type { ClockPort, RandomByteSource } from '../ports';
 import { shuffleItems } from '../shuffle';
@@ -23,7 +23,7 @@ export class ReignBuilder {
     const { reign } = this.options;
     return reign.structureQueue.run(async () => {
       if (reign.isRunning) return true;
-      return this.createReign([...reign.getKnownLibraryIds()]);
+      return this.createReign(reign.listKnownLibraryIds());
     });
   }
 
@@ -37,18 +37,21 @@ export class ReignBuilder {
       }
       // Songs that left during the previous reign stay listed, or a device that is still in that
       // reign would carry them into this one.
-      const missingLibraryIds = reign.getKnownLibraryIds();
-      for (const libraryId of reign.unavailable.get().libraryIds) missingLibraryIds.add(libraryId);
-      await yieldToEventLoop();
-      await forEachInBatches(playableLibraryIds, (libraryId) =>
-        missingLibraryIds.delete(libraryId),
+      // Songs that left during the previous reign stay listed, or a device that is still in that
+      // reign would carry them into this one.
+      const knownIds = reign.listKnownLibraryIds().concat(reign.unavailable.get().libraryIds);
+      const playableIds = new Set<string>();
+      await forEachInBatches(playableLibraryIds, (libraryId) => playableIds.add(libraryId));
+      const missingIds = await filterInBatches(
+        knownIds,
+        (libraryId) => !playableIds.has(libraryId),
       );
-      this.replaceUnavailableSongs(missingLibraryIds);
+      this.replaceUnavailableSongs(new Set(missingIds));
 
       await yieldToEventLoop();
-      const newEntryIds = reign.order.findMissingEntryIds(playableLibraryIds);
-      await yieldToEventLoop();
-      reign.insertEntries(newEntryIds);
+      reign.insertMissingSongs(
+        await filterInBatches(playableLibraryIds, (id) => reign.order.isEntryMissing(id)),
+      );
       await database.writer.commit();
     });
   }
@@ -69,16 +72,17 @@ export class ReignBuilder {
     const { reign, database, clock, getRandomBytes } = this.options;
     await yieldToEventLoop();
     const excludedLibraryIds = reign.getExcludedLibraryIds();
-    const eligibleIds = libraryIds.filter((libraryId) => !excludedLibraryIds.has(libraryId));
+    const eligibleIds = await filterInBatches(libraryIds, (id) => !excludedLibraryIds.has(id));
     if (eligibleIds.length === 0) return false;
     const unavailableIds = new Set(reign.unavailable.get().libraryIds);
-    const carriedIds = libraryIds.filter((libraryId) => unavailableIds.has(libraryId));
+    const carriedIds = await filterInBatches(libraryIds, (id) => unavailableIds.has(id));
 
     await yieldToEventLoop();
     const baseOrder = shuffleItems(eligibleIds, getRandomBytes);
     const id = generateUuid(getRandomBytes);
     await yieldToEventLoop();
     await writeBaseOrder(database.storage.chunks, id, baseOrder);
+    const order = await ReignOrder.create(baseOrder);
 
     this.summarizeEndedReign();
     reign.replaceReign(
@@ -89,7 +93,7 @@ export class ReignBuilder {
         endedAt: null,
         baseSongCount: baseOrder.length,
       },
-      new ReignOrder(baseOrder),
+      order,
     );
     reign.resendUnavailableSongs(carriedIds);
     reign.rebuildOrder();

@@ -1,5 +1,5 @@
 import type { ReignState, ReignSummary } from '../api/generated';
-import { yieldToEventLoop } from '../async';
+import { filterInBatches, yieldToEventLoop } from '../async';
 import type { ChunkStore } from '../ports';
 import { writeBaseOrder } from './base-order-storage';
 import { getLibraryId } from './entry';
@@ -66,10 +66,15 @@ async function prepareAdoption(
   chunks: ChunkStore,
 ): Promise<() => void> {
   await writeBaseOrder(chunks, remote.id, baseOrder);
-  const undiscoveredIds = reign.getKnownLibraryIds();
-  await yieldToEventLoop();
-  baseOrder.forEach((libraryId) => undiscoveredIds.delete(libraryId));
-  reign.unavailable.get().libraryIds.forEach((libraryId) => undiscoveredIds.delete(libraryId));
+  const order = await ReignOrder.create(baseOrder);
+  const consumedEntryIds = await filterInBatches(remote.consumedEntryIds, (entryId) =>
+    order.addConsumedEvent(entryId),
+  );
+  const unavailableIds = new Set(reign.unavailable.get().libraryIds);
+  const undiscoveredIds = await filterInBatches(
+    reign.listKnownLibraryIds(),
+    (libraryId) => !order.hasBaseEntry(libraryId) && !unavailableIds.has(libraryId),
+  );
   await yieldToEventLoop();
 
   return () => {
@@ -77,13 +82,14 @@ async function prepareAdoption(
     const ownPlays = reign.header?.number === number ? reign.records.consumedLog.items : [];
     reign.replaceReign(
       { id, number, startedAt, endedAt: null, baseSongCount: baseOrder.length },
-      new ReignOrder(baseOrder),
+      order,
+      consumedEntryIds,
     );
     // The device that shuffled this reign cannot have known of the unsent unavailable songs.
     const libraryIds = reign.unavailable.get().unsent?.libraryIds ?? [];
     const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: false } : null;
     reign.unavailable.set({ libraryIds, unsent });
-    mergeEvents(reign, remote, true);
+    mergeEvents(reign, { ...remote, consumedEntryIds: [] }, true);
     reign.addConsumedEvents(ownPlays);
     reign.insertMissingSongs(undiscoveredIds);
     reign.publishOrder();

@@ -1,3 +1,4 @@
+import { forEachInBatches } from '../async';
 import { compareEntries, formatEntryId, getLibraryId, type Entry } from './entry';
 
 /** What decides, besides the reign's own events, whether an entry may play. */
@@ -8,28 +9,70 @@ export interface Eligibility {
   revocationCounts: ReadonlyMap<string, number>;
 }
 
-/** The play order, derived from an immutable base order and two sets of events that only grow. */
-export class ReignOrder {
-  private readonly consumedEntryIds = new Set<string>();
-  private readonly insertedSortKeys = new Map<string, number>();
-  private eligibility: Eligibility = { excludedLibraryIds: new Set(), revocationCounts: new Map() };
-  /** The next entry is last, so that consuming it takes constant time. */
-  private reversedEntries: Entry[] = [];
+/** The states of a base entry. A new typed array is all `REMAINING`. */
+const REMAINING = 0;
+const CONSUMED = 1;
+const INELIGIBLE = 2;
 
-  constructor(readonly baseOrder: readonly string[]) {}
+/**
+ * The play order, derived from an immutable base order and two sets of events that only grow. The
+ * base order is indexed once, so that no later change has to visit all of it.
+ */
+export class ReignOrder {
+  private readonly baseStates: Uint8Array;
+  private remainingBaseCount: number;
+  /** No base entry below this index remains. */
+  private firstBaseIndex = 0;
+  private ineligibleBaseIndexes: number[] = [];
+  private readonly insertedSortKeys = new Map<string, number>();
+  /** The sort keys of the inserted entries that remain, in play order. */
+  private remainingInsertions = new Map<string, number>();
+  /** The consumed entries that are not in the base order. */
+  private readonly otherConsumedIds = new Set<string>();
+  private consumedCount = 0;
+  private eligibility: Eligibility = { excludedLibraryIds: new Set(), revocationCounts: new Map() };
+
+  private constructor(
+    readonly baseOrder: readonly string[],
+    private readonly baseIndexes: ReadonlyMap<string, number>,
+  ) {
+    this.baseStates = new Uint8Array(baseOrder.length);
+    this.remainingBaseCount = baseOrder.length;
+  }
+
+  static createEmpty(): ReignOrder {
+    return new ReignOrder([], new Map());
+  }
+
+  /** `baseOrder` holds each library ID once. */
+  static async create(baseOrder: readonly string[]): Promise<ReignOrder> {
+    const baseIndexes = new Map<string, number>();
+    await forEachInBatches(baseOrder, (libraryId) => baseIndexes.set(libraryId, baseIndexes.size));
+    return new ReignOrder(baseOrder, baseIndexes);
+  }
 
   get position(): number {
-    return this.consumedEntryIds.size;
+    return this.consumedCount;
   }
 
   get remainingCount(): number {
-    return this.reversedEntries.length;
+    return this.remainingBaseCount + this.remainingInsertions.size;
   }
 
-  /** Returns false if the event is already known. Call `rebuild` afterwards. */
+  /** Returns false if the event is already known. */
   addConsumedEvent(entryId: string): boolean {
-    const previousSize = this.consumedEntryIds.size;
-    return this.consumedEntryIds.add(entryId).size > previousSize;
+    const index = this.baseIndexes.get(entryId);
+    if (index === undefined) {
+      if (this.otherConsumedIds.has(entryId)) return false;
+      this.otherConsumedIds.add(entryId);
+      this.remainingInsertions.delete(entryId);
+    } else {
+      if (this.baseStates[index] === CONSUMED) return false;
+      if (this.baseStates[index] === REMAINING) this.remainingBaseCount -= 1;
+      this.baseStates[index] = CONSUMED;
+    }
+    this.consumedCount += 1;
+    return true;
   }
 
   /** Returns false if the event is already known. Call `rebuild` afterwards. */
@@ -39,44 +82,34 @@ export class ReignOrder {
     return true;
   }
 
-  /** Derives the remaining entries, in time linear in the reign's size. */
+  /** Derives the remaining entries. The cost depends on `eligibility` and the insertions only. */
   rebuild(eligibility = this.eligibility): void {
-    this.eligibility = eligibility;
-    const { excludedLibraryIds, revocationCounts } = eligibility;
-    const insertedEntries = [...this.insertedSortKeys]
-      .filter(([entryId]) => !this.isConsumed(entryId) && this.isEligible(entryId))
+    if (eligibility !== this.eligibility) this.setEligibility(eligibility);
+    const entries = [...this.insertedSortKeys]
+      .filter(([entryId]) => !this.hasBaseEntry(entryId) && !this.isConsumed(entryId))
+      .filter(([entryId]) => this.isEligible(entryId))
       .map(([entryId, sortKey]) => ({ entryId, sortKey }))
       .sort(compareEntries);
-
-    const { baseOrder, consumedEntryIds } = this;
-    const entries: Entry[] = [];
-    for (let sortKey = baseOrder.length - 1; sortKey >= 0; sortKey--) {
-      const entryId = baseOrder[sortKey] as string;
-      if (consumedEntryIds.has(entryId)) continue;
-      if (excludedLibraryIds.has(entryId) || revocationCounts.has(entryId)) continue;
-      while ((insertedEntries.at(-1)?.sortKey ?? -Infinity) >= sortKey) {
-        entries.push(insertedEntries.pop() as Entry);
-      }
-      entries.push({ entryId, sortKey });
-    }
-    this.reversedEntries = entries.concat(insertedEntries.reverse());
+    this.remainingInsertions = new Map(entries.map(({ entryId, sortKey }) => [entryId, sortKey]));
   }
 
   /** Returns false, and changes nothing, unless `entryId` is a remaining entry. */
   consumeEntry(entryId: string): boolean {
-    const index = this.findRemainingIndex(entryId);
-    if (index === -1) return false;
-    this.reversedEntries.splice(index, 1);
-    this.consumedEntryIds.add(entryId);
-    return true;
+    return this.isRemaining(entryId) && this.addConsumedEvent(entryId);
+  }
+
+  hasBaseEntry(libraryId: string): boolean {
+    return this.baseIndexes.has(libraryId);
   }
 
   isConsumed(entryId: string): boolean {
-    return this.consumedEntryIds.has(entryId);
+    const index = this.baseIndexes.get(entryId);
+    if (index === undefined) return this.otherConsumedIds.has(entryId);
+    return this.baseStates[index] === CONSUMED;
   }
 
   isRemaining(entryId: string): boolean {
-    return this.findRemainingIndex(entryId) !== -1;
+    return this.findRemainingSortKey(entryId) !== undefined;
   }
 
   isEligible(entryId: string): boolean {
@@ -90,45 +123,104 @@ export class ReignOrder {
   /** Returns the first `limit` remaining entries that satisfy `predicate`, in play order. */
   listNextEntryIds(limit: number, predicate: (entryId: string) => boolean): string[] {
     const entryIds: string[] = [];
-    for (let index = this.remainingCount - 1; index >= 0 && entryIds.length < limit; index--) {
-      const { entryId } = this.reversedEntries[index] as Entry;
+    this.visitRemainingEntries((entryId) => {
       if (predicate(entryId)) entryIds.push(entryId);
-    }
+      return entryIds.length < limit;
+    });
     return entryIds;
   }
 
-  listRemainingEntries(): Entry[] {
-    return this.reversedEntries.slice().reverse();
+  listRemainingSortKeys(): number[] {
+    const sortKeys: number[] = [];
+    this.visitRemainingEntries((_entryId, sortKey) => {
+      sortKeys.push(sortKey);
+      return true;
+    });
+    return sortKeys;
   }
 
-  /** Returns every song that has an entry, played or not. */
-  getKnownLibraryIds(): Set<string> {
-    const libraryIds = new Set(this.baseOrder);
-    for (const entryId of this.insertedSortKeys.keys()) libraryIds.add(getLibraryId(entryId));
-    for (const entryId of this.consumedEntryIds) libraryIds.add(getLibraryId(entryId));
-    return libraryIds;
-  }
-
-  /** Returns the current entry IDs of those `libraryIds` that are eligible and have no entry. */
-  findMissingEntryIds(libraryIds: Iterable<string>): string[] {
-    const entryIds = new Set<string>();
+  /** Returns the remaining entries of `libraryIds`, in play order. */
+  findRemainingEntryIds(libraryIds: Iterable<string>): string[] {
+    const entries: Entry[] = [];
     for (const libraryId of libraryIds) {
       const entryId = this.getCurrentEntryId(libraryId);
-      const isScheduled = this.insertedSortKeys.has(entryId) || this.isConsumed(entryId);
-      if (!isScheduled && !this.eligibility.excludedLibraryIds.has(libraryId)) {
-        entryIds.add(entryId);
-      }
+      const sortKey = this.findRemainingSortKey(entryId);
+      if (sortKey !== undefined) entries.push({ entryId, sortKey });
     }
-    if (entryIds.size > 0) this.baseOrder.forEach((entryId) => entryIds.delete(entryId));
-    return [...entryIds];
+    return entries.sort(compareEntries).map(({ entryId }) => entryId);
+  }
+
+  /** Returns, once each, `otherLibraryIds` and every song that has an entry, played or not. */
+  listKnownLibraryIds(otherLibraryIds: readonly string[] = []): string[] {
+    const entryIds = [...this.insertedSortKeys.keys(), ...this.otherConsumedIds];
+    const libraryIds = new Set([...entryIds.map(getLibraryId), ...otherLibraryIds]);
+    return this.baseOrder.concat([...libraryIds].filter((id) => !this.hasBaseEntry(id)));
+  }
+
+  /** Whether the song is eligible and has no current entry. */
+  isEntryMissing(libraryId: string): boolean {
+    const entryId = this.getCurrentEntryId(libraryId);
+    return !(
+      this.hasBaseEntry(entryId) ||
+      this.insertedSortKeys.has(entryId) ||
+      this.otherConsumedIds.has(entryId) ||
+      this.eligibility.excludedLibraryIds.has(libraryId)
+    );
+  }
+
+  /** Returns the entry IDs that those of `libraryIds` with a missing entry need. */
+  findMissingEntryIds(libraryIds: readonly string[]): string[] {
+    const missingIds = new Set(libraryIds.filter((libraryId) => this.isEntryMissing(libraryId)));
+    return [...missingIds].map((libraryId) => this.getCurrentEntryId(libraryId));
+  }
+
+  private setEligibility(eligibility: Eligibility): void {
+    const { baseStates, baseIndexes } = this;
+    for (const index of this.ineligibleBaseIndexes) {
+      if (baseStates[index] !== INELIGIBLE) continue;
+      baseStates[index] = REMAINING;
+      this.remainingBaseCount += 1;
+    }
+    this.eligibility = eligibility;
+    this.ineligibleBaseIndexes = [];
+    this.firstBaseIndex = 0;
+    const { excludedLibraryIds, revocationCounts } = eligibility;
+    for (const libraryId of [...excludedLibraryIds, ...revocationCounts.keys()]) {
+      const index = baseIndexes.get(libraryId);
+      if (index === undefined || baseStates[index] !== REMAINING) continue;
+      baseStates[index] = INELIGIBLE;
+      this.remainingBaseCount -= 1;
+      this.ineligibleBaseIndexes.push(index);
+    }
+  }
+
+  /** Calls `visit` in play order until it returns false. */
+  private visitRemainingEntries(visit: (entryId: string, sortKey: number) => boolean): void {
+    const { baseOrder, baseStates } = this;
+    const firstIndex = baseStates.indexOf(REMAINING, this.firstBaseIndex);
+    this.firstBaseIndex = firstIndex === -1 ? baseOrder.length : firstIndex;
+
+    let index = this.firstBaseIndex;
+    const visitBaseEntries = (maxSortKey: number): boolean => {
+      for (; index < baseOrder.length && index <= maxSortKey; index++) {
+        if (baseStates[index] !== REMAINING) continue;
+        if (!visit(baseOrder[index] as string, index)) return false;
+      }
+      return true;
+    };
+    for (const [entryId, sortKey] of this.remainingInsertions) {
+      if (!visitBaseEntries(sortKey) || !visit(entryId, sortKey)) return;
+    }
+    visitBaseEntries(Infinity);
+  }
+
+  private findRemainingSortKey(entryId: string): number | undefined {
+    const index = this.baseIndexes.get(entryId);
+    if (index === undefined) return this.remainingInsertions.get(entryId);
+    return this.baseStates[index] === REMAINING ? index : undefined;
   }
 
   private getCurrentEntryId(libraryId: string): string {
     return formatEntryId(libraryId, this.eligibility.revocationCounts.get(libraryId) ?? 0);
-  }
-
-  private findRemainingIndex(entryId: string): number {
-    if (this.isConsumed(entryId)) return -1;
-    return this.reversedEntries.findLastIndex((entry) => entry.entryId === entryId);
   }
 }

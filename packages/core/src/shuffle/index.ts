@@ -1,2 +1,3 @@
 export * from './random-index';
+export * from './sample-indexes';
 export * from './shuffle-items';
