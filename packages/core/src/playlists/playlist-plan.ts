@@ -59,13 +59,14 @@ export function planPlaylist(
     ({ libraryId, revision }) => confirmedRevisions.get(libraryId) !== revision,
   );
   const expectedIds = new Set(expectedWrites.map((write) => write.libraryId));
+  const unexpectedEntries = [...confirmedRevisions].filter(([id]) => !expectedIds.has(id));
+  const obsoleteIds: string[] = [];
+  if (unexpectedEntries.length === 0) return { writes, obsoleteIds };
+
   const struckIds = new Set(
     sentenceState.sentences.filter((row) => row.state === 'struck').map((row) => row.libraryId),
   );
-
-  const obsoleteIds: string[] = [];
-  for (const [libraryId, revision] of confirmedRevisions) {
-    if (expectedIds.has(libraryId)) continue;
+  for (const [libraryId, revision] of unexpectedEntries) {
     // Deleting a song removes its entries, and a write could add it to the library again.
     if (struckIds.has(libraryId) || revision?.startsWith(REMOVED_PREFIX))
       obsoleteIds.push(libraryId);

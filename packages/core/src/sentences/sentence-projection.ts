@@ -1,14 +1,11 @@
-import type { Pardon, Sentence, SentenceCreate, SentenceObservation } from '../api';
+import type { Pardon, SentenceCreate, SentenceObservation } from '../api';
 import type { Change, OutboxItem } from './sentence-schemas';
+import { replaceRows, type ServerSentences } from './server-sentences';
 import type { FailedChange, SentenceRow, SentenceStoreState } from './types';
 
 export interface ServerRows {
-  sentences: ReadonlyMap<string, SentenceRow>;
+  sentences: ServerSentences;
   pardons: ReadonlyMap<string, Pardon>;
-}
-
-export function toSentenceRow(sentence: Sentence): SentenceRow {
-  return { ...sentence, isPending: false, isRevocationPending: false };
 }
 
 /** Derives what the listener sees: the server's rows, with the outbox applied in order. */
@@ -22,10 +19,12 @@ export function projectSentences(
 }
 
 class Projection {
-  private readonly sentences: Map<string, SentenceRow>;
+  private readonly serverSentences: ServerSentences;
   private readonly pardons: Map<string, Pardon>;
-  /** The ID of each song's awaiting or struck sentence. */
-  private readonly unrevokedSentenceIds = new Map<string, string>();
+  /** The rows that the outbox adds or changes, by ID. */
+  private readonly changedRows = new Map<string, SentenceRow>();
+  /** The ID of each sentence that the outbox adds, by library ID. */
+  private readonly addedSentenceIds = new Map<string, string>();
   /** Maps a queued sentence to the one that another device already stored for the same song. */
   private readonly aliasIds = new Map<string, string>();
   private readonly refusedSentenceIds = new Set<string>();
@@ -33,11 +32,8 @@ class Projection {
   private readonly failedChanges: FailedChange[] = [];
 
   constructor(serverRows: ServerRows) {
-    this.sentences = new Map(serverRows.sentences);
+    this.serverSentences = serverRows.sentences;
     this.pardons = new Map(serverRows.pardons);
-    for (const { id, libraryId, state } of this.sentences.values()) {
-      if (state !== 'spared') this.unrevokedSentenceIds.set(libraryId, id);
-    }
   }
 
   applyItem({ index, change, errorCode }: OutboxItem): void {
@@ -58,7 +54,7 @@ class Projection {
   }
 
   getState(): SentenceStoreState {
-    const sentences = [...this.sentences.values()].sort(compareRows);
+    const sentences = replaceRows(this.serverSentences.sortedRows, this.changedRows);
     const isUnsent = (row: SentenceRow): boolean =>
       row.state === 'awaiting' &&
       row.sentInWarrantAt === null &&
@@ -67,7 +63,7 @@ class Projection {
     return {
       isLoaded: true,
       sentences,
-      banishedLibraryIds: new Set(this.unrevokedSentenceIds.keys()),
+      banishedLibraryIds: this.getBanishedLibraryIds(),
       pardons: this.pardons,
       unsentSentenceIds: sentences.filter(isUnsent).map(({ id }) => id),
       pendingLibraryIds: this.pendingLibraryIds,
@@ -85,7 +81,7 @@ class Projection {
           isRevocationPending: true,
         }));
       case 'createPardon':
-        if (!this.unrevokedSentenceIds.has(change.libraryId)) {
+        if (this.findUnrevokedSentenceId(change.libraryId) === undefined) {
           const { libraryId, pardon } = change;
           this.pardons.set(libraryId, { ...pardon, libraryId, isDeleted: false });
         }
@@ -104,15 +100,15 @@ class Projection {
   }
 
   private addSentence(sentence: SentenceCreate, isPending: boolean): void {
-    if (this.sentences.has(sentence.id)) return;
-    const unrevokedId = this.unrevokedSentenceIds.get(sentence.libraryId);
+    if (this.changedRows.has(sentence.id) || this.serverSentences.rowsById.has(sentence.id)) return;
+    const unrevokedId = this.findUnrevokedSentenceId(sentence.libraryId);
     if (unrevokedId !== undefined) {
       this.aliasIds.set(sentence.id, unrevokedId);
       return;
     }
-    this.unrevokedSentenceIds.set(sentence.libraryId, sentence.id);
+    this.addedSentenceIds.set(sentence.libraryId, sentence.id);
     this.pardons.delete(sentence.libraryId);
-    this.sentences.set(sentence.id, {
+    this.changedRows.set(sentence.id, {
       ...sentence,
       state: 'awaiting',
       stateChangedAt: sentence.sentencedAt,
@@ -130,7 +126,7 @@ class Projection {
     if (!row) return;
     const isStruck =
       observation.presence === 'absent' && row.state === 'awaiting' && !row.isRevocationPending;
-    this.sentences.set(row.id, {
+    this.changedRows.set(row.id, {
       ...row,
       hasDuplicate: observation.hasDuplicate ?? row.hasDuplicate,
       isPlaylistUpdated: row.isPlaylistUpdated || observation.playlistUpdatedForState === row.state,
@@ -143,11 +139,25 @@ class Projection {
     getFields: (row: SentenceRow) => Partial<SentenceRow>,
   ): void {
     const row = this.findRow(sentenceId);
-    if (row?.state === 'awaiting') this.sentences.set(row.id, { ...row, ...getFields(row) });
+    if (row?.state === 'awaiting') this.changedRows.set(row.id, { ...row, ...getFields(row) });
   }
 
   private findRow(sentenceId: string): SentenceRow | undefined {
-    return this.sentences.get(this.aliasIds.get(sentenceId) ?? sentenceId);
+    const id = this.aliasIds.get(sentenceId) ?? sentenceId;
+    return this.changedRows.get(id) ?? this.serverSentences.rowsById.get(id);
+  }
+
+  private findUnrevokedSentenceId(libraryId: string): string | undefined {
+    const { unrevokedSentenceIds } = this.serverSentences;
+    return unrevokedSentenceIds.get(libraryId) ?? this.addedSentenceIds.get(libraryId);
+  }
+
+  private getBanishedLibraryIds(): ReadonlySet<string> {
+    const { banishedLibraryIds } = this.serverSentences;
+    if (this.addedSentenceIds.size === 0) return banishedLibraryIds;
+    const libraryIds = new Set(banishedLibraryIds);
+    for (const libraryId of this.addedSentenceIds.keys()) libraryIds.add(libraryId);
+    return libraryIds;
   }
 
   private listLibraryIds(change: ListenerChange): string[] {
@@ -158,8 +168,3 @@ class Projection {
 }
 
 type ListenerChange = Exclude<Change, { type: 'updateSentence' }>;
-
-function compareRows(first: SentenceRow, second: SentenceRow): number {
-  if (first.stateChangedAt === second.stateChangedAt) return first.id < second.id ? -1 : 1;
-  return first.stateChangedAt > second.stateChangedAt ? -1 : 1;
-}

@@ -1,11 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Pardon, State } from '../api';
+import { forEachInBatches } from '../async';
+import type { StoredRecord } from '../ports';
 import { readParsedCollection, type UserDatabase } from '../storage';
 import { Outbox } from './outbox';
-import { projectSentences, toSentenceRow } from './sentence-projection';
+import { projectSentences } from './sentence-projection';
 import { pardonSchema, sentenceSchema } from './sentence-schemas';
-import type { SentenceRow, SentenceStoreState } from './types';
+import { addServerSentences, NO_SERVER_SENTENCES, ROW_BATCH_SIZE } from './server-sentences';
+import type { SentenceStoreState } from './types';
 
 const SENTENCE_COLLECTION = 'sentences';
 const PARDON_COLLECTION = 'pardons';
@@ -20,14 +23,14 @@ export type Rating = 1 | -1 | null;
  */
 export class SentenceRepository {
   readonly store = createStore<SentenceStoreState>(() => ({
-    ...projectSentences({ sentences: new Map(), pardons: new Map() }, []),
+    ...projectSentences({ sentences: NO_SERVER_SENTENCES, pardons: new Map() }, []),
     isLoaded: false,
   }));
   readonly outbox: Outbox;
   /** In the order in which their ratings are written. */
   readonly staleRatingIds = new Set<string>();
   private readonly writtenRatings = new Map<string, string>();
-  private readonly sentences = new Map<string, SentenceRow>();
+  private sentences = NO_SERVER_SENTENCES;
   private readonly pardons = new Map<string, Pardon>();
   private outboxLibraryIds: ReadonlySet<string> = new Set();
 
@@ -37,9 +40,8 @@ export class SentenceRepository {
 
   async load(): Promise<void> {
     const { records } = this.database.storage;
-    for (const row of await readParsedCollection(records, SENTENCE_COLLECTION, sentenceSchema)) {
-      this.sentences.set(row.id, toSentenceRow(row));
-    }
+    const sentences = await readParsedCollection(records, SENTENCE_COLLECTION, sentenceSchema);
+    this.sentences = await addServerSentences(this.sentences, sentences);
     for (const pardon of await readParsedCollection(records, PARDON_COLLECTION, pardonSchema)) {
       this.pardons.set(pardon.libraryId, pardon);
     }
@@ -52,36 +54,37 @@ export class SentenceRepository {
   }
 
   /**
-   * Stores the rows of a pull, which supersede the accepted outbox items. Returns whether the
-   * songs that may play have changed.
+   * Does the slow part of storing the rows of a pull, and returns the rest as a function, which
+   * returns whether the songs that may play have changed. Run one merge at a time.
    */
-  mergeServerRows({ sentences, pardons }: Pick<State, 'sentences' | 'pardons'>): boolean {
-    const { writer } = this.database;
-    const acceptedItems = this.outbox.deleteItems(({ status }) => status === 'accepted');
-    if (sentences.length + pardons.length + acceptedItems.length === 0) return false;
-
-    const hasRevocation = sentences.some(
-      ({ id, state }) => state === 'spared' && this.sentences.get(id)?.state !== 'spared',
+  async prepareMerge({ sentences, pardons }: State): Promise<() => boolean> {
+    const records: StoredRecord[] = [];
+    await forEachInBatches(
+      sentences,
+      (sentence) => records.push({ key: sentence.id, value: JSON.stringify(sentence) }),
+      ROW_BATCH_SIZE,
     );
-    for (const sentence of sentences) {
-      this.sentences.set(sentence.id, toSentenceRow(sentence));
-      writer.put(SENTENCE_COLLECTION, sentence.id, JSON.stringify(sentence));
-    }
-    for (const pardon of pardons) {
-      if (pardon.isDeleted) {
-        this.pardons.delete(pardon.libraryId);
-        writer.delete(PARDON_COLLECTION, pardon.libraryId);
-      } else {
-        this.pardons.set(pardon.libraryId, pardon);
-        writer.put(PARDON_COLLECTION, pardon.libraryId, JSON.stringify(pardon));
+    const hasRevocation = sentences.some(
+      ({ id, state }) => state === 'spared' && this.sentences.rowsById.get(id)?.state !== 'spared',
+    );
+    const mergedSentences = await addServerSentences(this.sentences, sentences);
+
+    return () => {
+      // The pulled rows supersede the accepted outbox items.
+      const acceptedItems = this.outbox.deleteItems(({ status }) => status === 'accepted');
+      if (sentences.length + pardons.length + acceptedItems.length === 0) return false;
+
+      this.sentences = mergedSentences;
+      for (const { key, value } of records)
+        this.database.writer.put(SENTENCE_COLLECTION, key, value);
+      this.storePardons(pardons);
+      for (const { change } of acceptedItems) {
+        if (change.type === 'revokeSentence') this.markRatingStale(change.libraryId);
       }
-    }
-    for (const { change } of acceptedItems) {
-      if (change.type === 'revokeSentence') this.markRatingStale(change.libraryId);
-    }
-    const isBanishedSetChanged = this.publishState();
-    this.markOutdatedRatings();
-    return isBanishedSetChanged || hasRevocation;
+      const isBanishedSetChanged = this.publishState();
+      this.markOutdatedRatings();
+      return isBanishedSetChanged || hasRevocation;
+    };
   }
 
   getRating(libraryId: string): Rating {
@@ -112,10 +115,24 @@ export class SentenceRepository {
     );
     this.outboxLibraryIds = state.pendingLibraryIds;
     this.store.setState({ ...state, pendingLibraryIds: this.getPendingLibraryIds() });
+    if (previousIds === state.banishedLibraryIds) return false;
     return (
       previousIds.size !== state.banishedLibraryIds.size ||
       [...previousIds].some((libraryId) => !state.banishedLibraryIds.has(libraryId))
     );
+  }
+
+  private storePardons(pardons: readonly Pardon[]): void {
+    const { writer } = this.database;
+    for (const pardon of pardons) {
+      if (pardon.isDeleted) {
+        this.pardons.delete(pardon.libraryId);
+        writer.delete(PARDON_COLLECTION, pardon.libraryId);
+      } else {
+        this.pardons.set(pardon.libraryId, pardon);
+        writer.put(PARDON_COLLECTION, pardon.libraryId, JSON.stringify(pardon));
+      }
+    }
   }
 
   /** This device's rating may have reached Apple after that of a device whose decision prevailed. */

@@ -49,9 +49,10 @@ export class StateExchange {
     await playback.refresh();
     await reign.structureQueue.run(async () => {
       const { chunks } = database.storage;
+      const mergeRows = await repository.prepareMerge(state);
       const mergeReign = await prepareReignMerge(reign, state.reign, state.pastReigns, chunks);
       mergeAccount(state);
-      const merge = mergeReign(repository.mergeServerRows(state));
+      const merge = mergeReign(mergeRows());
       if (state.cursor < query.cursor) resetReignUpload(reign);
       cursor.set(state.cursor);
       const isCurrentReign = state.reign !== null && state.reign.id === reign.header?.id;

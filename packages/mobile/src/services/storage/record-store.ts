@@ -2,6 +2,9 @@ import type { RecordMutation, RecordStore, StoredRecord } from '@regnal/core';
 
 import type { SqlDatabase, SqlStatement } from './sql-database';
 
+/** Bounds the time that JavaScript spends serializing one statement. */
+const MAX_OPERAND_COUNT = 1_000;
+
 /** Adjacent mutations of one type and collection, which one statement applies. */
 interface MutationBatch {
   type: RecordMutation['type'];
@@ -14,7 +17,11 @@ function groupMutations(mutations: readonly RecordMutation[]): MutationBatch[] {
   const batches: MutationBatch[] = [];
   for (const mutation of mutations) {
     let batch = batches.at(-1);
-    if (batch?.type !== mutation.type || batch.collection !== mutation.collection) {
+    if (
+      batch?.type !== mutation.type ||
+      batch.collection !== mutation.collection ||
+      batch.operands.length === MAX_OPERAND_COUNT
+    ) {
       batch = { type: mutation.type, collection: mutation.collection, operands: [] };
       batches.push(batch);
     }
@@ -43,6 +50,11 @@ function createStatement({ type, collection, operands }: MutationBatch): SqlStat
   }
 }
 
+/** Serializes each statement when its turn comes, so that a large commit spans many short tasks. */
+function* generateStatements(batches: MutationBatch[]): Generator<SqlStatement> {
+  for (const batch of batches) yield createStatement(batch);
+}
+
 export function createRecordStore(database: SqlDatabase): RecordStore {
   return {
     async readRecord(collection, key) {
@@ -56,6 +68,6 @@ export function createRecordStore(database: SqlDatabase): RecordStore {
       database.readItems('SELECT record_json AS item FROM records WHERE collection = ?', [
         collection,
       ]),
-    commit: (mutations) => database.write(groupMutations(mutations).map(createStatement)),
+    commit: (mutations) => database.write(generateStatements(groupMutations(mutations))),
   };
 }

@@ -53,7 +53,7 @@ export class SqlDatabase {
   }
 
   /** Applies all `statements` in order, or none. */
-  write(statements: readonly SqlStatement[]): Promise<void> {
+  write(statements: Iterable<SqlStatement>): Promise<void> {
     return this.runExclusively(() =>
       this.connection.withTransactionAsync(async () => {
         for (const { source, parameters } of statements) {
