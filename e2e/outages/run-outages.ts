@@ -1,11 +1,10 @@
 /** Kills the server and crashes its database while real clients write. */
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import type { RegnalClient } from '@regnal/core';
 
+import { findFreePort } from '../support/free-port';
 import { LoadAccount } from './load-account';
 import { ScratchCluster } from './scratch-cluster';
 import { ServerProcess } from './server-process';
@@ -14,14 +13,6 @@ const ACCOUNT_COUNT = 3;
 const WRITES_BETWEEN_OUTAGES = 12;
 const WAIT_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 50;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function waitUntil(description: string, condition: () => boolean): Promise<void> {
   const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
