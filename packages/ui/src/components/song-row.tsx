@@ -16,16 +16,21 @@ interface SongRowProps {
 }
 
 export function SongRow({ title, subtitle, artwork, trailing, className = '' }: SongRowProps) {
-  const titleLineCount = useHasLargeText() ? 2 : 1;
+  const lineCount = useHasLargeText() ? 2 : 1;
 
   return (
     <View className={`min-h-row flex-row items-center gap-3 py-2.5 ${className}`}>
       {artwork && <Artwork {...artwork} size={sizes.rowArtwork} />}
       <View className="flex-1">
-        <Text variant="bodyMedium" numberOfLines={titleLineCount} className="text-left">
+        <Text variant="bodyMedium" numberOfLines={lineCount} className="text-left">
           {title}
         </Text>
-        <Text variant="caption" color="mutedForeground" numberOfLines={1} className="text-left">
+        <Text
+          variant="caption"
+          color="mutedForeground"
+          numberOfLines={lineCount}
+          className="text-left"
+        >
           {subtitle}
         </Text>
       </View>

@@ -14,6 +14,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ReignHeader } from '../../components/reign-header';
 import { SnackbarInset } from '../../components/snackbar-inset';
 import { useClient } from '../../hooks/use-client';
+import { useSnackbarStore } from '../../stores/snackbar-store';
 import { ArtworkBackdrop } from './artwork-backdrop';
 import { FittedArtwork } from './fitted-artwork';
 import { HelpSheet } from './help-sheet';
@@ -46,8 +47,25 @@ export function NowPlayingScreen() {
   );
 }
 
-function CompactLayout({ onOpenHelp }: LayoutProps) {
+/** Hidden while a snackbar is visible, because the snackbar would cover part of it. */
+function LongPressHint() {
   const { t } = useTranslation('nowPlaying');
+  const hasSnackbar = useSnackbarStore((state) => state.snackbar !== null);
+
+  return (
+    <Text
+      variant="caption"
+      color="mutedForeground"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      className="text-center"
+      style={{ opacity: hasSnackbar ? 0 : 1 }}
+    >
+      {t('longPressHint')}
+    </Text>
+  );
+}
+
+function CompactLayout({ onOpenHelp }: LayoutProps) {
   const { clientType } = useClient();
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
@@ -62,16 +80,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
           <FittedArtwork
             style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
           />
-          {clientType === 'phone' && (
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              color="mutedForeground"
-              className="text-center"
-            >
-              {t('longPressHint')}
-            </Text>
-          )}
+          {clientType === 'phone' && <LongPressHint />}
         </View>
         <SnackbarInset className={isShort ? 'gap-2 pb-2' : 'gap-4 pb-7'}>
           {!hasLargeText && notice}

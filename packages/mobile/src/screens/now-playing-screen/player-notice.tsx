@@ -1,4 +1,4 @@
-import { NoticeBanner } from '@regnal/ui';
+import { NoticeBanner, useAnnouncement } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,7 @@ export function PlayerNotice({ onOpenHelp }: { onOpenHelp(): void }) {
   const { clientType, musicAccess, reign } = useClient();
   const isUnlocked = useIsUnlocked();
   const playbackNotice = usePlaybackNotice();
+  useAnnouncement(playbackNotice?.message ?? null);
   const runAction = useRunAction();
   const accessStatus = useStore(musicAccess.store, (state) => state.status);
   const isFirstSong = useStore(

@@ -1,5 +1,5 @@
 import type { SongDetails } from '@regnal/core';
-import { IconButton, SongRow, Text } from '@regnal/ui';
+import { IconButton, SongRow, Text, useHasLargeText } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,6 +20,7 @@ export function RecentSongRow({ song }: { song: SongDetails }) {
       (change) => change.type !== 'submitWarrant' && change.libraryIds.includes(libraryId),
     ),
   );
+  const hasLargeText = useHasLargeText();
   const { requestSentence } = useSongActions();
 
   return (
@@ -27,7 +28,7 @@ export function RecentSongRow({ song }: { song: SongDetails }) {
       <SongRow
         title={formatTitle(song)}
         subtitle={formatArtist(song)}
-        artwork={{ url: song.artworkUrl, seed: libraryId }}
+        artwork={hasLargeText ? undefined : { url: song.artworkUrl, seed: libraryId }}
         trailing={
           isBanished ? (
             <Text variant="caption" color="danger">

@@ -1,6 +1,12 @@
 import { Button, NoticeBanner, sizes, Text, useIsWide, Wordmark } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionError } from '../../components/action-error';
@@ -19,61 +25,72 @@ export function WelcomeScreen({ isSessionExpired }: { isSessionExpired: boolean 
 
   return (
     <View role="main" className="flex-1 bg-background">
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, flexDirection: isWide ? 'row' : 'column' }}
+      {/* `automaticallyAdjustKeyboardInsets` works only on iOS. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={{ flex: 1 }}
       >
-        <View className="flex-1" style={{ minHeight: insets.top + 32 }}>
-          <ArtworkWall isWide={isWide} />
-        </View>
-        <View
-          className={`px-gutter ${isWide ? 'w-[46%] min-w-form items-center justify-center py-10' : isNarrow ? '' : '-mt-6'}`}
-          style={isWide ? undefined : { paddingBottom: Math.max(insets.bottom, sizes.gutter) }}
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1, flexDirection: isWide ? 'row' : 'column' }}
         >
-          <View className="w-full gap-3 wide:max-w-96">
-            <Wordmark />
-            <Text
-              role="heading"
-              aria-level={1}
-              variant="title"
-              color="primary"
-              style={isNarrow ? undefined : { fontSize: 34, lineHeight: 39 }}
-            >
-              {t(model.isLinkSent ? 'linkSent.title' : 'title')}
-            </Text>
-            <Text aria-live="polite" color="mutedForeground" className="mb-3">
-              {model.isLinkSent
-                ? t('linkSent.message', { email: model.email.trim() })
-                : t('message')}
-            </Text>
-            {model.isLinkSent ? (
-              <View className="gap-2.5">
-                <ActionError errorCode={model.linkRequest.errorCode} />
-                <Button
-                  variant="secondary"
-                  icon="mail"
-                  label={t('linkSent.resend')}
-                  isLoading={model.linkRequest.isRunning}
-                  onPress={model.requestLink}
-                />
-                <Button variant="text" label={t('linkSent.changeEmail')} onPress={model.showForm} />
-              </View>
-            ) : (
-              <>
-                {isSessionExpired && (
-                  <NoticeBanner icon="clock" tone="accent" message={t('sessionExpired')} />
-                )}
-                <SignInForm model={model} />
-              </>
-            )}
-            <Text variant="caption" color="mutedForeground" className="mt-1 text-center">
-              {t('footnote')}
-            </Text>
+          <View className="flex-1" style={{ minHeight: insets.top + 32 }}>
+            <ArtworkWall isWide={isWide} />
           </View>
-        </View>
-      </ScrollView>
+          <View
+            className={`px-gutter ${isWide ? 'w-[46%] min-w-form items-center justify-center py-10' : isNarrow ? '' : '-mt-6'}`}
+            style={isWide ? undefined : { paddingBottom: Math.max(insets.bottom, sizes.gutter) }}
+          >
+            <View className="w-full gap-3 wide:max-w-96">
+              <Wordmark />
+              <Text
+                role="heading"
+                aria-level={1}
+                variant="title"
+                color="primary"
+                style={isNarrow ? undefined : { fontSize: 34, lineHeight: 39 }}
+              >
+                {t(model.isLinkSent ? 'linkSent.title' : 'title')}
+              </Text>
+              <Text aria-live="polite" color="mutedForeground" className="mb-3">
+                {model.isLinkSent
+                  ? t('linkSent.message', { email: model.email.trim() })
+                  : t('message')}
+              </Text>
+              {model.isLinkSent ? (
+                <View className="gap-2.5">
+                  <ActionError errorCode={model.linkRequest.errorCode} />
+                  <Button
+                    variant="secondary"
+                    icon="mail"
+                    label={t('linkSent.resend')}
+                    isLoading={model.linkRequest.isRunning}
+                    onPress={model.requestLink}
+                  />
+                  <Button
+                    variant="text"
+                    label={t('linkSent.changeEmail')}
+                    onPress={model.showForm}
+                  />
+                </View>
+              ) : (
+                <>
+                  {isSessionExpired && (
+                    <NoticeBanner icon="clock" tone="accent" message={t('sessionExpired')} />
+                  )}
+                  <SignInForm model={model} />
+                </>
+              )}
+              <Text variant="caption" color="mutedForeground" className="mt-1 text-center">
+                {t('footnote')}
+              </Text>
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </View>
   );
 }
