@@ -62,6 +62,23 @@ test('offline, only the downloaded songs play and the others stay unplayed', asy
   expect((await phone.listStartedLibraryIds()).toSorted()).toEqual(downloadedIds.toSorted());
 });
 
+test('offline, Recently played lists its songs although one has left the library', async ({
+  phone,
+  library,
+}) => {
+  const [deletedSong, keptSong] = await phone.skipSongs(2);
+  await library.deleteSong(deletedSong.libraryId);
+  await phone.openTab('Settings');
+  await phone.getButton(/^Re-scan library/).click();
+  await expect(phone.page.getByText('0 added, 1 removed.')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await phone.relaunch();
+
+  await phone.getButton('Recently played').click();
+
+  await expect(phone.getButton(`Banish ${keptSong.title}`)).toBeVisible();
+});
+
 test('a banishment whose response is lost is stored once', async ({
   phone,
   account,

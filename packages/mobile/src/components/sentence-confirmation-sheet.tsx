@@ -29,7 +29,8 @@ function SongConfirmation({ song }: { song: SongDetails }) {
     const isFirstSentence = sentences.store.getState().sentences.length === 0;
     await sentences.createSentence(song);
     closeSentenceConfirmation();
-    showSnackbar(t(isFirstSentence ? 'confirmation.firstCreated' : 'confirmation.created'));
+    if (isFirstSentence) showSnackbar(t('confirmation.firstCreated'));
+    else showSnackbar(t('confirmation.created', { title: formatTitle(song) }), { maxLineCount: 1 });
   }
 
   return (

@@ -18,6 +18,7 @@ export function SnackbarHost() {
     <Snackbar
       key={snackbar.id}
       message={snackbar.message}
+      maxLineCount={snackbar.maxLineCount}
       bottom={Math.min(Math.max(bottomInset, insets.bottom), maxInset)}
       onDismiss={hideSnackbar}
     />

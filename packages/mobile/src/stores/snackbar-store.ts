@@ -3,6 +3,7 @@ import { create } from 'zustand';
 interface SnackbarMessage {
   id: number;
   message: string;
+  maxLineCount: number;
 }
 
 interface SnackbarState {
@@ -16,8 +17,8 @@ export const useSnackbarStore = create<SnackbarState>(() => ({ snackbar: null, b
 let nextSnackbarId = 0;
 
 /** Replaces the visible snackbar. */
-export function showSnackbar(message: string): void {
-  useSnackbarStore.setState({ snackbar: { id: nextSnackbarId++, message } });
+export function showSnackbar(message: string, { maxLineCount = 3 } = {}): void {
+  useSnackbarStore.setState({ snackbar: { id: nextSnackbarId++, message, maxLineCount } });
 }
 
 export function hideSnackbar(): void {

@@ -6,13 +6,14 @@ import { useAnnouncement } from './use-announcement';
 
 export interface SnackbarProps {
   message: string;
+  maxLineCount: number;
   /** The distance in points from the bottom of the parent view. */
   bottom: number;
   onDismiss(): void;
 }
 
 /** Lets touches through to what it covers. */
-export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
+export function Snackbar({ message, maxLineCount, bottom, onDismiss }: SnackbarProps) {
   useAnnouncement(message);
 
   return (
@@ -29,7 +30,7 @@ export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
         borderColor: colors.glass,
       }}
     >
-      <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+      <Text variant="small" numberOfLines={maxLineCount} maxFontSizeMultiplier={1.4}>
         {message}
       </Text>
     </PaperSnackbar>

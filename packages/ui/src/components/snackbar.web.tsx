@@ -7,7 +7,7 @@ import { Text } from './text';
 import type { SnackbarProps } from './snackbar';
 
 /** Paper's snackbar asks for the native animation driver, which logs a warning in a browser. */
-export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
+export function Snackbar({ message, maxLineCount, bottom, onDismiss }: SnackbarProps) {
   useEffect(() => {
     const timer = setTimeout(onDismiss, durations.snackbar);
     return () => clearTimeout(timer);
@@ -20,7 +20,7 @@ export function Snackbar({ message, bottom, onDismiss }: SnackbarProps) {
     >
       <Entrance offset={12} style={{ width: '100%', maxWidth: sizes.form }}>
         <View role="alert" className="rounded-card border border-glass bg-selected px-4 py-3.5">
-          <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+          <Text variant="small" numberOfLines={maxLineCount} maxFontSizeMultiplier={1.4}>
             {message}
           </Text>
         </View>

@@ -28,7 +28,7 @@ export const navigation = {
   scanConfirmation: {
     title: 'Did your library shrink?',
     message:
-      'Apple Music now lists {{found}}, down from {{previous, number}}. If you didn’t remove them, it may still be syncing, and it’s safer to wait.',
+      'Apple Music now lists {{found}}, down from {{previous, number}}. If you didn’t remove the others, it may still be syncing, and it’s safer to wait.',
     consequence: 'If you did, they leave this reign, and the banished ones are marked Struck.',
     accept: 'Yes, I removed them',
     reject: 'Not now',

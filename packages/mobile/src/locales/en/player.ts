@@ -21,7 +21,7 @@ export const player = {
       'It leaves the shuffle and is disliked in Apple Music. Nothing is deleted until you send a warrant and your Mac carries it out.',
     removesPardon: 'This also removes its pardon.',
     cancel: 'Keep it',
-    created: 'Song banished',
-    firstCreated: 'Banished. It waits in the Register, where you can still show mercy.',
+    created: 'Banished “{{title}}”',
+    firstCreated: 'Banished songs wait in the Register, where you can still show mercy.',
   },
 } as const;

@@ -1,5 +1,5 @@
 export const welcome = {
-  title: 'Hear every song you\u00a0own.\u00a0Once.',
+  title: 'Hear every song you\u00a0own. Once.',
   message:
     'A true shuffle of your whole Apple Music library. Pardon what you love, banish the rest.',
   sessionExpired: 'Your session ended. Sign in again: nothing you did is lost.',
