@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SentenceState } from '../api';
 import { forEachInBatches, TaskQueue, yieldToEventLoop } from '../async';
 import { AppError } from '../errors';
 import type { RandomByteSource } from '../ports';
@@ -144,7 +145,7 @@ export class LocalReign {
       }
     }
     this.order.rebuild({ excludedLibraryIds: this.getExcludedLibraryIds(), revocationCounts });
-    this.insertMissingSongs(this.listSparedLibraryIds());
+    this.insertMissingSongs(this.listSentencedLibraryIds(['spared']));
     this.publishOrder();
   }
 
@@ -192,7 +193,7 @@ export class LocalReign {
 
   /** Returns every song that this reign has heard of, eligible or not. */
   listKnownLibraryIds(): string[] {
-    return this.order.listKnownLibraryIds(this.listSparedLibraryIds());
+    return this.order.listKnownLibraryIds(this.listSentencedLibraryIds(['awaiting', 'spared']));
   }
 
   listRecentLibraryIds(): string[] {
@@ -231,9 +232,9 @@ export class LocalReign {
     return this.options.sentenceStore.getState();
   }
 
-  private listSparedLibraryIds(): string[] {
+  private listSentencedLibraryIds(states: readonly SentenceState[]): string[] {
     return this.sentenceState.sentences
-      .filter(({ state }) => state === 'spared')
+      .filter(({ state }) => states.includes(state))
       .map(({ libraryId }) => libraryId);
   }
 }

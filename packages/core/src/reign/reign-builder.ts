@@ -37,8 +37,6 @@ export class ReignBuilder {
       }
       // Songs that left during the previous reign stay listed, or a device that is still in that
       // reign would carry them into this one.
-      // Songs that left during the previous reign stay listed, or a device that is still in that
-      // reign would carry them into this one.
       const knownIds = reign.listKnownLibraryIds().concat(reign.unavailable.get().libraryIds);
       const playableIds = new Set<string>();
       await forEachInBatches(playableLibraryIds, (libraryId) => playableIds.add(libraryId));

@@ -39,6 +39,8 @@ export class RatingWriter {
     for (const libraryId of [...repository.staleRatingIds]) {
       if (this.isStopped) return;
       const rating = repository.getRating(libraryId);
+      // A crash must not leave a rating whose decision was never stored.
+      await writer.commit();
       try {
         if (!this.isStruck(libraryId)) await setRating(libraryId, rating);
       } catch (error) {
@@ -50,8 +52,9 @@ export class RatingWriter {
         if (getErrorCode(error) === 'unexpected') throw error;
         return;
       }
-      if (repository.getRating(libraryId) === rating)
+      if (repository.getRating(libraryId) === rating) {
         repository.markRatingWritten(libraryId, rating);
+      }
       await writer.commit();
     }
     this.retryTimer.reset();

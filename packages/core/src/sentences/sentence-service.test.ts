@@ -117,6 +117,21 @@ describe('revokeSentence', () => {
     expect(await phone.skipSongs(5)).toContain(sentence.libraryId);
   });
 
+  test('leaves out a song that was withdrawn after the reign of its sentence', async () => {
+    const phone = await createTestPhone(10);
+    const sentence = await banishCurrentSong(phone);
+    await phone.skipSongs(9);
+    await phone.client.reign.beginNextReign();
+    phone.library.withdrawSong(sentence.libraryId);
+    await phone.clock.advanceUntilSettled(phone.client.library.scanLibrary());
+
+    await phone.receiveState({
+      sentences: [{ ...sentence, state: 'spared', revokedInReignNumber: 2 }],
+    });
+
+    expect(phone.counter).toBe('0/9');
+  });
+
   test('clears the dislike', async () => {
     const phone = await createTestPhone();
 
@@ -231,6 +246,16 @@ describe('the outbox', () => {
 });
 
 describe('a rating', () => {
+  test('is not sent before its decision is stored', async () => {
+    const phone = await createTestPhone();
+    phone.storage.onBeforeWrite = () => phone.storage.crash();
+
+    void phone.client.sentences.createPardon(phone.currentSong);
+    await phone.settle(2_000);
+
+    expect(phone.library.getRatings()).toEqual({});
+  });
+
   test('is pending while Apple Music fails, and is retried', async () => {
     const phone = await createTestPhone();
     const song = phone.currentSong;
