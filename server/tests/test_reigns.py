@@ -163,8 +163,13 @@ def test_next_reign_starts_without_the_previous_events(phone, reign):
         unavailable={"libraryIds": ["i.c"], "isReplacement": True},
         playback=build_playback("i.a"),
     )
+    cursor = phone.get_state()["cursor"]
 
-    phone.create_reign(2, baseOrder=["i.b"])
+    phone.update_reign(
+        {"id": generate_id(), "number": 2},
+        creation=build_creation(baseOrder=["i.b"]),
+        cursor=cursor,
+    )
 
     stored = get_reign(phone)
     assert (stored["baseOrder"], stored["playback"]) == (["i.b"], None)
@@ -251,6 +256,20 @@ def test_unavailable_songs_are_added_or_replaced(
 
     changes = get_reign(phone, cursor=cursor, reignId=reign["id"])
     assert changes["unavailableLibraryIds"] == expected
+
+
+@pytest.mark.parametrize(("is_seen", "expected"), [(False, ["i.a"]), (True, [])])
+def test_next_reign_keeps_only_unseen_unavailable_songs(phone, browser, reign, is_seen, expected):
+    update = {"libraryIds": ["i.a"], "isReplacement": True}
+    cursor = read_json(phone.update_reign(reign, unavailable=update))["cursor"]
+
+    browser.update_reign(
+        {"id": generate_id(), "number": 2},
+        creation=build_creation(),
+        cursor=cursor if is_seen else cursor - 1,
+    )
+
+    assert get_reign(phone)["unavailableLibraryIds"] == expected
 
 
 def test_playback_names_the_client_that_reported_it(phone, browser, reign):

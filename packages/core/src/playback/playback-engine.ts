@@ -29,7 +29,7 @@ export class PlaybackEngine {
   /** Whether a failure should move on to the next song. */
   private shouldPlay = false;
   private failureCount = 0;
-  /** Where the current entry was loaded or last sought. */
+  /** Where the current entry was loaded, or last sought or paused. */
   private startOffsetMs = 0;
   private isWindowStale = false;
 
@@ -132,6 +132,7 @@ export class PlaybackEngine {
       nowPlaying.markChanged();
     }
     if (state.status === 'playing') this.shouldPlay = true;
+    if (state.status === 'paused') this.startOffsetMs = state.offsetMs;
     nowPlaying.setStatus(state.status);
     nowPlaying.setOffset(state.offsetMs);
   }

@@ -160,6 +160,17 @@ describe('merging', () => {
     expect(phone.server.requests.at(-1).body).toMatchObject({ id: 'other', consumed: skippedIds });
   });
 
+  test('a song that is paused after 30 s does not count in a later reign', async () => {
+    const phone = await createTestPhone();
+    await phone.client.playback.play();
+    await phone.settle(31_000);
+    await phone.client.playback.pause();
+
+    await phone.receiveReign({ id: 'other', number: 2, baseOrder: phone.baseOrder });
+
+    expect(phone.counter).toBe('0/50');
+  });
+
   test('a later reign gains the songs that only this phone knows', async () => {
     const phone = await createTestPhone();
 

@@ -26,6 +26,7 @@ from regnal_server.reigns.schemas import (
     ReignUpdate,
     ReignUpdateResult,
     RemotePlayback,
+    UnavailableUpdate,
 )
 
 # A client that is killed while playing never reports a pause.
@@ -38,13 +39,19 @@ async def update_reign(
     change = await begin_change(context.db, user.user_id)
     previous_cursor = change.cursor - 1
     is_current = (body.id, body.number) == (change.reign_id, change.reign_number)
+    unseen_unavailable_ids = None
     if not is_current:
         if change.reign_id is not None and body.number <= change.reign_number:
             return ReignUpdateResult(
                 reign_id=change.reign_id, cursor=previous_cursor, has_remote_changes=True
             )
+        unseen_unavailable_ids = await find_unavailable_ids(context, user.user_id, body.cursor)
         await replace_reign(context, change, user, body)
     has_changed = await merge_events(context, change, user, body) or not is_current
+    if unseen_unavailable_ids:
+        # The client shuffled without knowing that these songs had left the library.
+        addition = UnavailableUpdate(library_ids=unseen_unavailable_ids, is_replacement=False)
+        await events.store_unavailable_songs(context, change, addition)
     if has_changed:
         await context.db.commit()
     return ReignUpdateResult(
@@ -164,11 +171,7 @@ async def get_reign_state(
         .where(EntryInserted.user_id == user.id, EntryInserted.cursor > after_cursor)
         .order_by(EntryInserted.cursor, EntryInserted.entry_id)
     )
-    unavailable_library_ids = await db.scalar(
-        select(UnavailableSongs.library_ids).where(
-            UnavailableSongs.user_id == user.id, UnavailableSongs.cursor > after_cursor
-        )
-    )
+    unavailable_library_ids = await find_unavailable_ids(context, user.id, after_cursor)
     if unavailable_library_ids is None and not is_known:
         unavailable_library_ids = []
     playback = await db.scalar(
@@ -188,6 +191,18 @@ async def get_reign_state(
         unavailable_library_ids=unavailable_library_ids,
         playback=build_remote_playback(context, playback, session_id) if playback else None,
     )
+
+
+async def find_unavailable_ids(
+    context: Context, user_id: UUID, after_cursor: int
+) -> list[str] | None:
+    """Return the whole set if it changed after `after_cursor`."""
+    library_ids: list[str] | None = await context.db.scalar(
+        select(UnavailableSongs.library_ids).where(
+            UnavailableSongs.user_id == user_id, UnavailableSongs.cursor > after_cursor
+        )
+    )
+    return library_ids
 
 
 async def list_consumed_entry_ids(context: Context, user_id: UUID, after_cursor: int) -> list[str]:
