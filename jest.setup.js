@@ -12,3 +12,9 @@ jest.mock('@react-native-community/netinfo', () =>
 
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
+
+// A warning or an error in the console fails its test. The exception is React's `act` reminder,
+// which third-party lists and inputs cause from their own timers, depending on the machine's speed.
+require('jest-fail-on-console')({
+  silenceMessage: (message) => message.includes('not wrapped in act'),
+});
