@@ -3,7 +3,10 @@ import { colors, radii, sizes, WIDE_BREAKPOINT } from './tokens';
 const GRID_UNIT = 4;
 const GRID_STEPS = [0.5, 1.5, 2.5, 3.5, ...Array.from({ length: 97 }, (_, step) => step)];
 
-function mapTokens<T>(tokens: Record<string, T>, format: (value: T) => string) {
+function mapTokens<T>(
+  tokens: Record<string, T>,
+  format: (value: T) => string,
+): Record<string, string> {
   return Object.fromEntries(
     Object.entries(tokens).map(([name, value]) => [
       name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`),

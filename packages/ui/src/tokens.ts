@@ -62,6 +62,9 @@ export const sizes = {
 /** From this window width, navigation is a sidebar and a sheet is a centered dialog. */
 export const WIDE_BREAKPOINT = 768;
 
+/** Below this window width, headings and charts shrink. */
+export const NARROW_BREAKPOINT = 360;
+
 /** Below this window height, screens shrink their decoration to keep the main action in view. */
 export const SHORT_BREAKPOINT = 700;
 

@@ -38,7 +38,7 @@ export function ConfirmationSheet({
   }
 
   return (
-    <Sheet isVisible title={title} onClose={closeIfIdle}>
+    <Sheet title={title} onClose={closeIfIdle}>
       {children}
       <ActionError errorCode={errorCode} />
       <View className="mt-1 gap-2.5">

@@ -20,7 +20,7 @@ export function ScanConfirmationSheet() {
     runAction(() => library.resolveScanConfirmation(isAccepted));
 
   return (
-    <Sheet isVisible title={t('scanConfirmation.title')} onClose={() => resolveConfirmation(false)}>
+    <Sheet title={t('scanConfirmation.title')} onClose={() => resolveConfirmation(false)}>
       <Text>
         {t('scanConfirmation.message', {
           found: t('common:songCount', { count: scan.foundCount }),

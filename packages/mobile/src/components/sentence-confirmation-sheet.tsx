@@ -1,18 +1,19 @@
 import type { SongDetails } from '@regnal/core';
-import { Artwork, Button, Sheet, Text } from '@regnal/ui';
+import { Button, Sheet, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTrackedAction } from '../hooks/use-action';
 import { useClient } from '../hooks/use-client';
-import { formatArtist, formatTitle } from '../i18n/format';
+import { formatTitle } from '../i18n/format';
 import {
   closeSentenceConfirmation,
   useSentenceConfirmationStore,
 } from '../stores/sentence-confirmation-store';
 import { showSnackbar } from '../stores/snackbar-store';
 import { ActionError } from './action-error';
+import { SongHeader } from './song-header';
 
 export function SentenceConfirmationSheet() {
   const song = useSentenceConfirmationStore((state) => state.song);
@@ -34,18 +35,8 @@ function SongConfirmation({ song }: { song: SongDetails }) {
   }
 
   return (
-    <Sheet isVisible title={t('confirmation.title')} onClose={closeSentenceConfirmation}>
-      <View className="flex-row items-center gap-3">
-        <Artwork url={song.artworkUrl} seed={song.libraryId} size={56} />
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2} className="text-left">
-            {formatTitle(song)}
-          </Text>
-          <Text color="mutedForeground" numberOfLines={1} className="text-left">
-            {formatArtist(song)}
-          </Text>
-        </View>
-      </View>
+    <Sheet title={t('confirmation.title')} onClose={closeSentenceConfirmation}>
+      <SongHeader song={song} />
       <Text color="mutedForeground">{t('confirmation.message')}</Text>
       {isPardoned && <Text color="accent">{t('confirmation.removesPardon')}</Text>}
       <ActionError errorCode={errorCode} />

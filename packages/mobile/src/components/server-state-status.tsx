@@ -1,17 +1,15 @@
-import { Button, StatusView } from '@regnal/ui';
+import { StatusView } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useTrackedAction } from '../hooks/use-action';
 import { useClient } from '../hooks/use-client';
-import { ActionError } from './action-error';
+import { ActionButton } from './action-button';
 
 /** Shown until a device has read the account's state from the server for the first time. */
 export function ServerStateStatus() {
   const { t } = useTranslation(['libraryImport', 'common']);
   const { sync } = useClient();
   const status = useStore(sync.store, (state) => state.status);
-  const { runAction, isRunning, errorCode } = useTrackedAction();
 
   if (status === 'syncing' || status === 'upToDate') {
     return <StatusView headingLevel={1} title={t('connecting')} />;
@@ -23,12 +21,7 @@ export function ServerStateStatus() {
       title={t('serverUnreachable.title')}
       message={t('serverUnreachable.message')}
     >
-      <ActionError errorCode={errorCode} />
-      <Button
-        label={t('common:retry')}
-        isLoading={isRunning}
-        onPress={() => runAction(() => sync.syncNow())}
-      />
+      <ActionButton label={t('common:retry')} action={() => sync.syncNow()} />
     </StatusView>
   );
 }

@@ -3,9 +3,14 @@ import { createContext, useContext } from 'react';
 
 import type { AppServices } from '../services/app-services';
 
-export const AppContext = createContext<{ services: AppServices; app: RegnalApp } | null>(null);
+interface AppContextValue {
+  services: AppServices;
+  app: RegnalApp;
+}
 
-function useAppContext() {
+export const AppContext = createContext<AppContextValue | null>(null);
+
+function useAppContext(): AppContextValue {
   const context = useContext(AppContext);
   if (!context) throw new Error('AppContext has no provider.');
   return context;

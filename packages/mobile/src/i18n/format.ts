@@ -4,7 +4,7 @@ import { i18n } from '.';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 const numberFormat = new Intl.NumberFormat(i18n.language);
 const percentFormat = new Intl.NumberFormat(i18n.language, { style: 'percent' });
@@ -55,4 +55,8 @@ export function formatTitle({ title }: Pick<SongDetails, 'title'>): string {
 
 export function formatArtist({ artist }: Pick<SongDetails, 'artist'>): string {
   return artist.trim() === '' ? i18n.t('song.unknownArtist') : artist;
+}
+
+export function formatArtistAndAlbum(song: Pick<SongDetails, 'artist' | 'album'>): string {
+  return song.album.trim() === '' ? formatArtist(song) : `${formatArtist(song)} · ${song.album}`;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SignOutDialog } from '../components/sign-out-dialog';
+import { SignOutSheet } from '../components/sign-out-sheet';
 import { useClient } from '../hooks/use-client';
 import { SyncStatus } from './sync-status';
 import { ICON_BY_TAB, TAB_NAMES, type TabName } from './tabs';
@@ -41,7 +41,7 @@ export function Sidebar({ routeName }: { routeName: string | undefined }) {
           {t('common:signOut')}
         </Text>
       </Pressable>
-      <SignOutDialog isVisible={isSignOutVisible} onDismiss={() => setIsSignOutVisible(false)} />
+      {isSignOutVisible && <SignOutSheet onClose={() => setIsSignOutVisible(false)} />}
     </View>
   );
 }

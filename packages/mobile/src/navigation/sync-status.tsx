@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useClient } from '../hooks/use-client';
 import { getErrorText } from '../i18n/error-text';
+import { isDisconnected } from '../session/is-disconnected';
 
 interface SyncSummary {
   icon: IconName;
@@ -18,7 +19,7 @@ function useSyncSummary(): SyncSummary {
   const { status, unsentChangeCount, reignErrorCode } = useStore(useClient().sync.store);
   const statusText = t(`sync.${status}`);
 
-  if (status === 'offline' || status === 'unreachable') {
+  if (isDisconnected({ status })) {
     const text =
       unsentChangeCount > 0
         ? t('sync.unsentChanges', { status: statusText, count: unsentChangeCount })

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MiniPlayer } from '../components/player/mini-player';
-import { SignOutDialog } from '../components/sign-out-dialog';
+import { SignOutSheet } from '../components/sign-out-sheet';
 import { SnackbarInset } from '../components/snackbar-inset';
 import { useClient } from '../hooks/use-client';
 import { type HomeState, useHomeState } from '../hooks/use-home-state';
@@ -66,7 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           />
         )}
       </View>
-      <SignOutDialog isVisible={isSignOutVisible} onDismiss={() => setIsSignOutVisible(false)} />
+      {isSignOutVisible && <SignOutSheet onClose={() => setIsSignOutVisible(false)} />}
     </SnackbarInset>
   );
 }

@@ -1,14 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { getArtworkIndex } from '../artwork-palette';
+import { type ArtworkReference, useArtworkSource } from '../hooks/use-artwork-source';
 import { durations, radii } from '../tokens';
 import { GeneratedArtwork } from './generated-artwork';
 import { Icon } from './icon';
-import { type ArtworkReference, useArtworkSource } from './use-artwork-source';
-
-export function getArtworkIndex(seed: string): number {
-  return [...seed].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 9973, 0);
-}
 
 interface ArtworkProps extends ArtworkReference {
   size: number;

@@ -1,4 +1,4 @@
-import { useHasLargeText } from '../theme/use-has-large-text';
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import type { ColorName } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Pressable, type PressableProps } from './pressable';

@@ -1,4 +1,3 @@
-import { Children, Fragment, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 export function Card({ className = '', ...props }: ViewProps & { className?: string }) {
@@ -7,19 +6,5 @@ export function Card({ className = '', ...props }: ViewProps & { className?: str
       className={`overflow-hidden rounded-card border border-divider bg-card ${className}`}
       {...props}
     />
-  );
-}
-
-/** A card with a rule between its children, inset to align with a `SettingsRow` label. */
-export function RowGroup({ children }: { children: ReactNode }) {
-  return (
-    <Card>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View className="ml-12 h-px bg-divider" />}
-          {child}
-        </Fragment>
-      ))}
-    </Card>
   );
 }

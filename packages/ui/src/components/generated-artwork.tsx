@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { artworkPalettes } from '../tokens';
+import { getArtworkPalette } from '../artwork-palette';
 
 const MOTIF_COUNT = 3;
 const RING_RADII = [10, 20, 30, 40];
@@ -9,8 +9,7 @@ const RING_RADII = [10, 20, 30, 40];
 /** Draws one of 21 covers, chosen by `index`. It fills its parent. */
 export function GeneratedArtwork({ index }: { index: number }) {
   const gradientId = useId();
-  const [start, end, highlight, middle, front] =
-    artworkPalettes[index % artworkPalettes.length] ?? artworkPalettes[0];
+  const [start, end, highlight, middle, front] = getArtworkPalette(index);
   const motifIndex = index % MOTIF_COUNT;
 
   return (

@@ -1,11 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHasLargeText } from '../theme/use-has-large-text';
-import { MAX_BAR_FONT_SCALE, sizes } from '../tokens';
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { useHasLargeText } from '../hooks/use-has-large-text';
+import { colors, sizes } from '../tokens';
+
+/** Keeps a row that scrolls under the footer from ending in a hard edge. */
+const FOOTER_FADE_STYLE = {
+  position: 'absolute',
+  top: -16,
+  left: 0,
+  right: 0,
+  height: 16,
+  pointerEvents: 'none',
+} as const;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -39,6 +48,12 @@ export function Screen({
   const isFooterScrolling = useHasLargeText() && isScrollable;
   const footerView = footer ? (
     <View className="gap-2.5 px-gutter pb-4 pt-2 wide:pb-10" style={column}>
+      {!isFooterScrolling && (
+        <LinearGradient
+          colors={[colors.transparent, colors.background]}
+          style={FOOTER_FADE_STYLE}
+        />
+      )}
       {footer}
     </View>
   ) : null;
@@ -76,39 +91,6 @@ export function Screen({
         )}
         {!isFooterScrolling && footerView}
       </KeyboardAvoidingView>
-    </View>
-  );
-}
-
-interface ScreenHeaderProps {
-  title: string;
-  /** Makes this the smaller header of a pushed screen. */
-  back?: { label: string; onPress(): void };
-  actions?: ReactNode;
-}
-
-export function ScreenHeader({ title, back, actions }: ScreenHeaderProps) {
-  const isCrowded = useHasLargeText() && Boolean(actions);
-
-  return (
-    <View className={`flex-row items-center gap-2 wide:pt-10 ${back ? 'py-2' : 'pb-4 pt-3'}`}>
-      {back && (
-        <View className="-ml-4 -mr-2">
-          <IconButton icon="chevron-left" iconSize={26} {...back} />
-        </View>
-      )}
-      <View className="min-h-touch-target flex-1 justify-center">
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={back || isCrowded ? 'heading' : 'title'}
-          color="primary"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </Text>
-      </View>
-      {actions}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '../theme/use-is-wide';
+import { useIsWide } from '../hooks/use-is-wide';
 import { colors, sizes } from '../tokens';
 import { Entrance } from './entrance';
 import { focusSheetTitle, SheetLayer } from './sheet-layer';
@@ -11,7 +11,6 @@ import { Text } from './text';
 const DISMISS_DISTANCE = 80;
 
 interface SheetProps {
-  isVisible: boolean;
   title: string;
   /** Drawn before the title. */
   icon?: ReactNode;
@@ -22,13 +21,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, or a centered dialog in a wide window. */
-export function Sheet({ isVisible, title, icon, backdrop, onClose, children }: SheetProps) {
+/** A bottom sheet, or a centered dialog in a wide window. It is open while it is mounted. */
+export function Sheet({ title, icon, backdrop, onClose, children }: SheetProps) {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const [drag, setDrag] = useState<{ startY: number; distance: number } | null>(null);
-
-  if (!isVisible) return null;
 
   function updateDrag({ nativeEvent: { pageY } }: GestureResponderEvent) {
     const startY = drag?.startY ?? pageY;

@@ -1,8 +1,8 @@
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/use-announcement';
 import { colors, durations, radii, sizes } from '../tokens';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
 
 export interface SnackbarProps {
   message: string;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { durations, sizes } from '../tokens';
 import { Entrance } from './entrance';
-import { Text } from './text';
 import type { SnackbarProps } from './snackbar';
+import { Text } from './text';
 
 /** Paper's snackbar asks for the native animation driver, which logs a warning in a browser. */
 export function Snackbar({ message, maxLineCount, bottom, onDismiss }: SnackbarProps) {

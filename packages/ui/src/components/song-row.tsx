@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../theme/use-has-large-text';
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import { sizes } from '../tokens';
 import { Artwork } from './artwork';
 import { Text } from './text';

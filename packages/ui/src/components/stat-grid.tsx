@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../theme/use-has-large-text';
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import { Text } from './text';
 
 interface StatGridProps {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { colors } from '../tokens';
+import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
-import { ErrorText } from './notice';
 import { OutlinedInput, type OutlinedInputProps } from './outlined-input';
 
 interface TextFieldProps extends Omit<OutlinedInputProps, 'isInvalid' | 'contentStyle'> {

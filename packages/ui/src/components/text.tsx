@@ -10,7 +10,13 @@ import {
 import { scaleTextStyle } from '../theme/font-scale';
 import { type ColorName, colors, fonts } from '../tokens';
 
-function createStyle(fontFamily: string, fontSize: number, lineHeight: number) {
+interface FontStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+function createStyle(fontFamily: string, fontSize: number, lineHeight: number): FontStyle {
   return { fontFamily, fontSize, lineHeight };
 }
 

@@ -11,7 +11,7 @@ export const musicAccess = {
     permissions: {
       read: 'Reads your library, to shuffle all of it',
       write: 'Rates the songs you pardon or banish, and keeps a playlist of each',
-      noDeletion: 'Never deletes a song: only your Mac can',
+      noDeletion: 'Never deletes a song: only Regnal for\u00a0Mac does that',
     },
   },
   denied: {

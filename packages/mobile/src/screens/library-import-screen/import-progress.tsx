@@ -1,4 +1,4 @@
-import { colors, Entrance, durations, GeneratedArtwork, ProgressBar, Text } from '@regnal/ui';
+import { colors, durations, Entrance, GeneratedArtwork, ProgressBar, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -19,29 +19,29 @@ export function LinkEmailScreen() {
 function LinkEmailContent() {
   const { t } = useTranslation('linkEmail');
   const navigation = useNavigation();
-  const screen = useLinkEmailScreen();
+  const model = useLinkEmailScreen();
 
-  if (screen.linkedEmail !== null) {
+  if (model.linkedEmail !== null) {
     return (
       <StatusView
         icon="check"
         iconColor="success"
         title={t('linked.title')}
-        message={t('linked.message', { email: screen.linkedEmail })}
+        message={t('linked.message', { email: model.linkedEmail })}
       >
         <Button label={t('linked.done')} onPress={() => navigation.goBack()} />
       </StatusView>
     );
   }
 
-  if (screen.isSent) {
+  if (model.isSent) {
     return (
       <StatusView
         icon="mail"
         title={t('sent.title')}
-        message={t('sent.message', { email: screen.email.trim() })}
+        message={t('sent.message', { email: model.email.trim() })}
       >
-        <Button variant="secondary" label={t('sent.edit')} onPress={screen.editEmail} />
+        <Button variant="secondary" label={t('sent.edit')} onPress={model.editEmail} />
       </StatusView>
     );
   }
@@ -50,15 +50,15 @@ function LinkEmailContent() {
     <View className="gap-3">
       <Text color="mutedForeground" className="mb-2">
         {t('explanation')}{' '}
-        {screen.accountEmail !== null && t('currentEmail', { email: screen.accountEmail })}
+        {model.accountEmail !== null && t('currentEmail', { email: model.accountEmail })}
       </Text>
       <EmailField
-        value={screen.email}
-        errorCode={screen.errorCode}
-        onChange={screen.changeEmail}
-        onSubmit={screen.submitEmail}
+        value={model.email}
+        errorCode={model.errorCode}
+        onChange={model.changeEmail}
+        onSubmit={model.submitEmail}
       />
-      <Button label={t('submit')} isLoading={screen.isSubmitting} onPress={screen.submitEmail} />
+      <Button label={t('submit')} isLoading={model.isSubmitting} onPress={model.submitEmail} />
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { View } from 'react-native';
 import { ActionError } from '../../components/action-error';
 import { OnboardingHeader } from '../../components/onboarding-header';
 import { ReignHeader } from '../../components/reign-header';
-import { useMusicAccess } from './use-music-access';
+import { useMusicAccessScreen } from './use-music-access-screen';
 
 const PERMISSIONS = [
   { name: 'read', icon: 'shuffle' },
@@ -27,7 +27,8 @@ const PERMISSIONS = [
 /** With a reign, it replaces the player, and the other tabs stay usable. */
 export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
   const { t } = useTranslation('musicAccess');
-  const { status, hasSystemSettings, actions, runAction, isRunning, errorCode } = useMusicAccess();
+  const { status, hasSystemSettings, actions, runAction, isRunning, errorCode } =
+    useMusicAccessScreen();
   const header = hasReign ? (
     <View className="wide:pt-6">
       <ReignHeader />

@@ -1,4 +1,10 @@
-import { artworkPalettes, colors, durations, getArtworkIndex, useArtworkSource } from '@regnal/ui';
+import {
+  colors,
+  durations,
+  getArtworkIndex,
+  getArtworkPalette,
+  useArtworkSource,
+} from '@regnal/ui';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +17,7 @@ const SOURCE_SIZE = 48;
 export function ArtworkBackdrop() {
   const { artwork } = useCurrentSong();
   const { uri, handleError } = useArtworkSource(artwork, SOURCE_SIZE);
-  const [start, end] =
-    artworkPalettes[getArtworkIndex(artwork.seed) % artworkPalettes.length] ?? artworkPalettes[0];
+  const [start, end] = getArtworkPalette(getArtworkIndex(artwork.seed));
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">

@@ -9,11 +9,11 @@ const TOPICS = [
   { name: 'warrant', icon: 'send', color: 'foreground' },
 ] as const;
 
-export function HelpSheet({ isVisible, onClose }: { isVisible: boolean; onClose(): void }) {
+export function HelpSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation('nowPlaying');
 
   return (
-    <Sheet isVisible={isVisible} title={t('help.title')} onClose={onClose}>
+    <Sheet title={t('help.title')} onClose={onClose}>
       {TOPICS.map(({ name, icon, color }) => (
         <View key={name} className="flex-row gap-3.5">
           <View className="size-10 items-center justify-center rounded-full bg-divider">

@@ -42,7 +42,7 @@ export function NowPlayingScreen() {
       maxWidth={isWide ? WIDE_MAX_WIDTH : COMPACT_MAX_WIDTH}
     >
       <Layout onOpenHelp={() => setIsHelpVisible(true)} />
-      <HelpSheet isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
+      {isHelpVisible && <HelpSheet onClose={() => setIsHelpVisible(false)} />}
     </Screen>
   );
 }

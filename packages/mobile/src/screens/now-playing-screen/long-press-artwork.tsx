@@ -1,40 +1,35 @@
 import type { SongDetails } from '@regnal/core';
-import { Artwork, colors, durations, Icon, radii, Text } from '@regnal/ui';
+import { Artwork, colors, durations, radii } from '@regnal/ui';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
-  interpolate,
   ReduceMotion,
-  type SharedValue,
-  useAnimatedProps,
-  useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { useClient } from '../../hooks/use-client';
 import { useCurrentSong } from '../../hooks/use-current-song';
 import { useHaptics } from '../../hooks/use-haptics';
 import { useSongActions } from '../../hooks/use-song-actions';
+import { LongPressOverlay } from './long-press-overlay';
 
 const LONG_PRESS_MS = 800;
-/** The distance in points that a finger may drift during the long press. */
-const MAX_DRIFT = 40;
+/** The distance in points that a finger may move during the long press. */
+const MAX_POINTER_DISTANCE = 40;
 const PAUSED_SCALE = 0.88;
-const RING = { cx: 50, cy: 50, r: 46, fill: 'none', strokeWidth: 5 };
-const RING_LENGTH = 2 * Math.PI * RING.r;
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** The ring shows how long to keep pressing, so it also runs with reduced motion. */
-function animateProgress(target: number, duration: number): number {
-  return withTiming(target, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never });
+function animateProgress(target: number, durationMs: number): number {
+  return withTiming(target, {
+    duration: durationMs,
+    easing: Easing.linear,
+    reduceMotion: ReduceMotion.Never,
+  });
 }
 
 export function LongPressArtwork({ size }: { size: number }) {
@@ -51,7 +46,7 @@ export function LongPressArtwork({ size }: { size: number }) {
   const gesture = useLongPressGesture({
     testID: 'artwork-long-press',
     minDuration: LONG_PRESS_MS,
-    maxDistance: MAX_DRIFT,
+    maxDistance: MAX_POINTER_DISTANCE,
     runOnJS: true,
     onBegin() {
       pressedSong.current = song;
@@ -91,54 +86,8 @@ export function LongPressArtwork({ size }: { size: number }) {
         }}
       >
         <Artwork {...artwork} size={size} radius={radii.card} isCrossFading />
-        <ProgressOverlay progress={progress} />
+        <LongPressOverlay progress={progress} />
       </Animated.View>
     </GestureDetector>
   );
 }
-
-function ProgressOverlay({ progress }: { progress: SharedValue<number> }) {
-  const { t } = useTranslation('nowPlaying');
-  const overlayStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.2], [0, 1], 'clamp'),
-  }));
-  const ringProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * (1 - progress.get()),
-  }));
-
-  return (
-    <Animated.View aria-hidden style={[styles.overlay, overlayStyle]}>
-      <View className="size-25 items-center justify-center">
-        <View className="absolute inset-0" style={{ transform: [{ rotate: '-90deg' }] }}>
-          <Svg width={100} height={100}>
-            <Circle {...RING} stroke={colors.track} />
-            <AnimatedCircle
-              {...RING}
-              stroke={colors.danger}
-              strokeLinecap="round"
-              strokeDasharray={[RING_LENGTH, RING_LENGTH]}
-              animatedProps={ringProps}
-            />
-          </Svg>
-        </View>
-        <Icon name="x" size={48} color="primary" />
-      </View>
-      <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
-        {t('longPressProgress')}
-      </Text>
-    </Animated.View>
-  );
-}
-
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 14,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.dangerScrim,
-  },
-});

@@ -20,12 +20,12 @@ import { ActionError } from '../../components/action-error';
 import { useClient } from '../../hooks/use-client';
 import { ReignStats } from './reign-stats';
 import { useCountUp } from './use-count-up';
-import { useReignComplete } from './use-reign-complete';
+import { useReignCompleteScreen } from './use-reign-complete-screen';
 
 export function ReignCompleteScreen() {
   const { t } = useTranslation(['reignComplete', 'common']);
   const reign = useStore(useClient().reign.store, (state) => state.current);
-  const model = useReignComplete();
+  const model = useReignCompleteScreen();
   const countUp = useCountUp();
   const isWide = useIsWide();
   const isShort = useIsShort();

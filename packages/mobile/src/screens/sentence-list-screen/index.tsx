@@ -30,14 +30,14 @@ export function SentenceListScreen() {
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   const isWide = useIsWide();
-  const screen = useSentenceListScreen();
-  const { query, selectedState, sentencesByState } = screen;
+  const model = useSentenceListScreen();
+  const { query, selectedState, sentencesByState } = model;
   const sentences = sentencesByState[selectedState];
   const hasRows = sentences.length > 0;
   // A warrant takes every unsent row, so its button is absent while a search can hide some.
   const hasWarrantButton = selectedState === 'awaiting' && hasRows && query === null;
 
-  if (!screen.isLoaded) {
+  if (!model.isLoaded) {
     return (
       <Screen header={<ScreenHeader title={t('title')} />} hasBottomInset={false}>
         <StatusView title={t('loading')} />
@@ -56,7 +56,7 @@ export function SentenceListScreen() {
               icon="search"
               variant="filled"
               label={t('search.open')}
-              onPress={() => screen.setQuery('')}
+              onPress={() => model.setQuery('')}
             />
             <IconButton
               icon="share"
@@ -68,7 +68,7 @@ export function SentenceListScreen() {
         }
       />
     ) : (
-      <SearchBar query={query} onChange={screen.setQuery} />
+      <SearchBar query={query} onChange={model.setQuery} />
     );
 
   return (
@@ -88,7 +88,7 @@ export function SentenceListScreen() {
               }),
             }))}
             value={selectedState}
-            onChange={screen.setSelectedState}
+            onChange={model.setSelectedState}
           />
         </View>
       }
@@ -106,7 +106,7 @@ export function SentenceListScreen() {
         <SentenceList
           key={selectedState}
           sentences={sentences}
-          query={screen.appliedQuery}
+          query={model.appliedQuery}
           header={
             hasWarrantButton &&
             !isWide &&
@@ -116,20 +116,20 @@ export function SentenceListScreen() {
               </View>
             )
           }
-          onSelect={screen.setSelectedSentenceId}
-          onRevoke={screen.revokeSentence}
+          onSelect={model.setSelectedSentenceId}
+          onRevoke={model.revokeSentence}
         />
       ) : (
         <>
           <ListNotices visibleSentences={sentences} />
-          <EmptyState state={selectedState} hasQuery={screen.appliedQuery !== ''} />
+          <EmptyState state={selectedState} hasQuery={model.appliedQuery !== ''} />
         </>
       )}
-      {screen.selectedSentence && (
+      {model.selectedSentence && (
         <SentenceDetailsSheet
-          sentence={screen.selectedSentence}
-          onRevoke={screen.revokeSentence}
-          onClose={() => screen.setSelectedSentenceId(null)}
+          sentence={model.selectedSentence}
+          onRevoke={model.revokeSentence}
+          onClose={() => model.setSelectedSentenceId(null)}
         />
       )}
     </Screen>

@@ -62,7 +62,7 @@ function ManualRemovalSheet({ libraryIds, onClose }: { libraryIds: string[]; onC
   }
 
   return (
-    <Sheet isVisible title={t('manualRemoval.title')} onClose={onClose}>
+    <Sheet title={t('manualRemoval.title')} onClose={onClose}>
       <Text color="mutedForeground">{t('manualRemoval.message')}</Text>
       <NumberedSteps
         steps={[

@@ -1,10 +1,11 @@
 import type { SentenceRow } from '@regnal/core';
-import { Artwork, Button, NoticeBanner, Sheet, Text } from '@regnal/ui';
+import { Button, NoticeBanner, Sheet, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SongHeader } from '../../components/song-header';
 import { useNow } from '../../hooks/use-now';
-import { formatArtist, formatDate, formatTitle } from '../../i18n/format';
+import { formatDate } from '../../i18n/format';
 import { canRevokeSentence, getSentenceStatus } from './sentence-status';
 import { useIsSentencePending } from './use-is-sentence-pending';
 
@@ -33,23 +34,8 @@ export function SentenceDetailsSheet({ sentence, onRevoke, onClose }: SentenceDe
   ];
 
   return (
-    <Sheet isVisible title={t(`states.${sentence.state}`)} onClose={onClose}>
-      <View className="flex-row items-center gap-3">
-        <Artwork url={sentence.artworkUrl} seed={sentence.libraryId} size={56} />
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={4} className="text-left">
-            {formatTitle(sentence)}
-          </Text>
-          <Text variant="small" color="mutedForeground" numberOfLines={2} className="text-left">
-            {formatArtist(sentence)}
-          </Text>
-          {sentence.album.trim() !== '' && (
-            <Text variant="small" color="mutedForeground" numberOfLines={2} className="text-left">
-              {sentence.album}
-            </Text>
-          )}
-        </View>
-      </View>
+    <Sheet title={t(`states.${sentence.state}`)} onClose={onClose}>
+      <SongHeader song={sentence} />
       <Text color="mutedForeground">{t(`explanations.${status}`)}</Text>
       <View className="border-b border-divider">
         {events.map(

@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 import { useClient } from '../../hooks/use-client';
 import { useNow } from '../../hooks/use-now';
 import { ListNotices } from './list-notices';
-import { isSentenceChange } from './sentence-status';
 import { SentenceListItem } from './sentence-list-item';
+import { isSentenceChange } from './sentence-status';
 import { useHasLayout } from './use-has-layout';
 
 interface SentenceListProps {

@@ -3,7 +3,7 @@ import { Icon, Pressable, SongRow, Text, useHasLargeText, useIsWide } from '@reg
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatArtist, formatDate, formatTitle } from '../../i18n/format';
+import { formatArtist, formatArtistAndAlbum, formatDate, formatTitle } from '../../i18n/format';
 import { getSentenceStatus, STATUS_COLORS } from './sentence-status';
 import { useIsSentencePending } from './use-is-sentence-pending';
 
@@ -30,9 +30,7 @@ export function SentenceSummary({
 
   const status = getSentenceStatus(sentence);
   const title = formatTitle(sentence);
-  const artist = formatArtist(sentence);
-  const subtitle =
-    isWide && sentence.album.trim() !== '' ? `${artist} · ${sentence.album}` : artist;
+  const subtitle = isWide ? formatArtistAndAlbum(sentence) : formatArtist(sentence);
   const date = formatDate(sentence.stateChangedAt, now);
   const labelParts = [title, subtitle, t(`states.${status}`), date];
   if (isPending) labelParts.push(t('marks.pending'));

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
+import { isDisconnected } from '../../session/is-disconnected';
 import { showSnackbar } from '../../stores/snackbar-store';
-import { isDisconnected } from './sync-status';
 
 function groupByState(sentences: readonly SentenceRow[]): Record<SentenceState, SentenceRow[]> {
   const groups: Record<SentenceState, SentenceRow[]> = { awaiting: [], struck: [], spared: [] };
@@ -51,7 +51,8 @@ export function useSentenceListScreen(): SentenceListModel {
       setSelectedSentenceId(null);
       void runAction(async () => {
         await client.sentences.revokeSentence(sentence.id);
-        showSnackbar(t(isDisconnected(client.sync) ? 'revocation.queued' : 'revocation.requested'));
+        const isQueued = isDisconnected(client.sync.store.getState());
+        showSnackbar(t(isQueued ? 'revocation.queued' : 'revocation.requested'));
       });
     },
     [client, runAction, t],

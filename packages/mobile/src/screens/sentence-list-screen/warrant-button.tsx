@@ -7,8 +7,8 @@ import { ConfirmationSheet } from '../../components/confirmation-sheet';
 import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
+import { isDisconnected } from '../../session/is-disconnected';
 import { showSnackbar } from '../../stores/snackbar-store';
-import { isDisconnected } from './sync-status';
 
 export function WarrantButton({ size }: Pick<ButtonProps, 'size'>) {
   const { t } = useTranslation('sentenceList', { keyPrefix: 'warrant' });
@@ -20,7 +20,7 @@ export function WarrantButton({ size }: Pick<ButtonProps, 'size'>) {
 
   async function submitWarrant() {
     await sentences.submitWarrant();
-    showSnackbar(t(isDisconnected(sync) ? 'queued' : 'submitted'));
+    showSnackbar(t(isDisconnected(sync.store.getState()) ? 'queued' : 'submitted'));
   }
 
   function submitOrExplainWarrant() {

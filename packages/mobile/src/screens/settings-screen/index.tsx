@@ -2,7 +2,7 @@ import { RowGroup, Screen, ScreenHeader, SectionHeading, SettingsRow, Text } fro
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SignOutDialog } from '../../components/sign-out-dialog';
+import { SignOutSheet } from '../../components/sign-out-sheet';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { LibraryScanRow } from './library-scan-row';
 import { UnlockCard } from './unlock-card';
@@ -10,8 +10,8 @@ import { useSettingsScreen } from './use-settings-screen';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
-  const screen = useSettingsScreen();
-  const { email, hasAppleSignIn } = screen.account;
+  const model = useSettingsScreen();
+  const { email, hasAppleSignIn } = model.account;
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />} hasBottomInset={false}>
@@ -25,15 +25,15 @@ export function SettingsScreen() {
             <SettingsRow
               icon="slash"
               label={t('unplayableSongs')}
-              onPress={screen.openUnplayableSongs}
+              onPress={model.openUnplayableSongs}
             />
             <SettingsRow
               icon="monitor"
               label={t('pairing')}
               value={
-                screen.deviceCount > 0 ? t('deviceCount', { count: screen.deviceCount }) : undefined
+                model.deviceCount > 0 ? t('deviceCount', { count: model.deviceCount }) : undefined
               }
-              onPress={screen.openPairing}
+              onPress={model.openPairing}
             />
           </RowGroup>
         </View>
@@ -42,25 +42,25 @@ export function SettingsScreen() {
           <SectionHeading>{t('account')}</SectionHeading>
           <RowGroup>
             {hasAppleSignIn && (
-              <SettingsRow icon="mail" label={t('linkEmail')} onPress={screen.openLinkEmail} />
+              <SettingsRow icon="mail" label={t('linkEmail')} onPress={model.openLinkEmail} />
             )}
-            <SettingsRow icon="shield" label={t('storedData')} onPress={screen.openStoredData} />
+            <SettingsRow icon="shield" label={t('storedData')} onPress={model.openStoredData} />
             <SettingsRow
               icon="download"
               label={t('export')}
-              isLoading={screen.isExporting}
-              onPress={screen.exportAccount}
+              isLoading={model.isExporting}
+              onPress={model.exportAccount}
             />
             <SettingsRow
               icon="log-out"
               label={t('signOut.label')}
-              onPress={() => screen.setVisibleSheet('signOut')}
+              onPress={() => model.setVisibleSheet('signOut')}
             />
             <SettingsRow
               icon="trash-2"
               label={t('deleteAccount.label')}
               isDestructive
-              onPress={() => screen.setVisibleSheet('deleteAccount')}
+              onPress={() => model.setVisibleSheet('deleteAccount')}
             />
           </RowGroup>
         </View>
@@ -75,10 +75,8 @@ export function SettingsScreen() {
         </View>
       </View>
 
-      <SignOutDialog isVisible={screen.visibleSheet === 'signOut'} onDismiss={screen.closeSheet} />
-      {screen.visibleSheet === 'deleteAccount' && (
-        <DeleteAccountSheet onClose={screen.closeSheet} />
-      )}
+      {model.visibleSheet === 'signOut' && <SignOutSheet onClose={model.closeSheet} />}
+      {model.visibleSheet === 'deleteAccount' && <DeleteAccountSheet onClose={model.closeSheet} />}
     </Screen>
   );
 }

@@ -16,11 +16,11 @@ export function ShareCardScreen() {
   const { t } = useTranslation(['shareCard', 'common']);
   const isWide = useIsWide();
   const captureViewRef = useRef<ViewInstance>(null);
-  const screen = useShareCardScreen(captureViewRef);
-  const { card, reignNumber } = screen;
+  const model = useShareCardScreen(captureViewRef);
+  const { card, reignNumber } = model;
   const header = <BackHeader title={t('title')} />;
 
-  if (!screen.isLoaded) {
+  if (!model.isLoaded) {
     return (
       <Screen header={header}>
         <StatusView title={t('loading')} />
@@ -35,32 +35,32 @@ export function ShareCardScreen() {
         { value: 'reign', label: t('common:reignNumber', { number: reignNumber }) },
         { value: 'sentenceList', label: t('sentenceList') },
       ]}
-      value={screen.sourceType}
-      onChange={screen.setSourceType}
+      value={model.sourceType}
+      onChange={model.setSourceType}
     />
   );
   const preview = (
     <CardPreview card={card}>
       {card.source.type !== 'sentenceList' && (
         <ReignStepper
-          reignNumbers={screen.reignNumbers}
+          reignNumbers={model.reignNumbers}
           value={card.source.number}
-          onChange={screen.setReignNumber}
+          onChange={model.setReignNumber}
         />
       )}
     </CardPreview>
   );
   const revealSwitch = (
-    <RevealSwitch isRedacted={screen.isRedacted} onChange={screen.setIsRedacted} />
+    <RevealSwitch isRedacted={model.isRedacted} onChange={model.setIsRedacted} />
   );
   const shareButton = (
     <>
-      <ActionError errorCode={screen.errorCode} />
+      <ActionError errorCode={model.errorCode} />
       <Button
         icon="share"
         label={t('common:share')}
-        isLoading={screen.isSharing}
-        onPress={screen.shareCard}
+        isLoading={model.isSharing}
+        onPress={model.shareCard}
       />
     </>
   );

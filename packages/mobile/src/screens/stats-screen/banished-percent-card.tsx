@@ -1,14 +1,13 @@
 import { getBanishedPercent, type SongCounts } from '@regnal/core/stats';
-import { Card, colors, SectionHeading, Text, useHasLargeText } from '@regnal/ui';
+import { Card, colors, SectionHeading, Text, useHasLargeText, useIsNarrow } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { formatPercent } from '../../i18n/format';
 
 const RING_SIZE = 104;
 const NARROW_RING_SIZE = 88;
-const NARROW_WINDOW_WIDTH = 360;
 const STROKE_WIDTH = 9;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -18,7 +17,7 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWi
 export function BanishedPercentCard({ counts }: { counts: SongCounts }) {
   const { t } = useTranslation('stats', { keyPrefix: 'banishedPercent' });
   const hasLargeText = useHasLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const size = isNarrow ? NARROW_RING_SIZE : RING_SIZE;
   const percent = getBanishedPercent(counts);
 

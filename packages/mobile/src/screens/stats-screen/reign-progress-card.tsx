@@ -4,10 +4,8 @@ import { Card, ProgressBar, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDate } from '../../i18n/format';
+import { DAY_MS, formatDate } from '../../i18n/format';
 import { ShareReignButton } from './share-reign-button';
-
-const DAY_MS = 24 * 60 * 60 * 1_000;
 
 export function ReignProgressCard({ reign, now }: { reign: ReignProgress; now: number }) {
   const { t } = useTranslation('stats', { keyPrefix: 'progress' });

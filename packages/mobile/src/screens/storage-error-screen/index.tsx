@@ -1,8 +1,7 @@
-import { Button } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '../../components/action-button';
 import { StatusScreen } from '../../components/status-screen';
-import { useRunAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-services';
 
 interface StorageErrorScreenProps {
@@ -12,7 +11,6 @@ interface StorageErrorScreenProps {
 export function StorageErrorScreen({ errorCode }: StorageErrorScreenProps) {
   const { t } = useTranslation(['session', 'common']);
   const app = useApp();
-  const runAction = useRunAction();
 
   return (
     <StatusScreen
@@ -20,12 +18,12 @@ export function StorageErrorScreen({ errorCode }: StorageErrorScreenProps) {
       title={t(`${errorCode}.title`)}
       message={t(`${errorCode}.message`)}
     >
-      <Button label={t('common:retry')} onPress={() => runAction(() => app.start())} />
+      <ActionButton label={t('common:retry')} action={() => app.start()} />
       {errorCode === 'storage_corrupt' && (
-        <Button
+        <ActionButton
           variant="secondary"
           label={t('storage_corrupt.reset')}
-          onPress={() => runAction(() => app.resetLocalData())}
+          action={() => app.resetLocalData()}
         />
       )}
     </StatusScreen>

@@ -32,7 +32,6 @@ export function UnlockSheet() {
 
   return (
     <Sheet
-      isVisible
       title={t('title')}
       icon={<LogoIcon size={32} />}
       backdrop={<RaysBackdrop centerY={-40} diameter={560} />}

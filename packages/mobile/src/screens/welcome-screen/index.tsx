@@ -1,27 +1,22 @@
-import { Button, NoticeBanner, sizes, Text, useIsWide, Wordmark } from '@regnal/ui';
+import { NoticeBanner, sizes, Text, useIsNarrow, useIsWide, Wordmark } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionError } from '../../components/action-error';
-import { ArtworkWall } from './artwork-wall';
+import { ArtworkGrid } from './artwork-grid';
+import { LinkSentActions } from './link-sent-actions';
 import { SignInForm } from './sign-in-form';
-import { useWelcome } from './use-welcome';
+import { useWelcomeScreen } from './use-welcome-screen';
 
-const NARROW_PHONE_WIDTH = 360;
+const WIDE_COLUMN_CLASS_NAME = 'w-[46%] min-w-form items-center justify-center py-10';
 
 export function WelcomeScreen({ isSessionExpired }: { isSessionExpired: boolean }) {
   const { t } = useTranslation('welcome');
-  const model = useWelcome();
+  const model = useWelcomeScreen();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH;
+  const isNarrow = useIsNarrow();
+  const phoneColumnClassName = isNarrow ? '' : '-mt-6';
 
   return (
     <View role="main" className="flex-1 bg-background">
@@ -38,10 +33,10 @@ export function WelcomeScreen({ isSessionExpired }: { isSessionExpired: boolean 
           contentContainerStyle={{ flexGrow: 1, flexDirection: isWide ? 'row' : 'column' }}
         >
           <View className="flex-1" style={{ minHeight: insets.top + 32 }}>
-            <ArtworkWall isWide={isWide} />
+            <ArtworkGrid isWide={isWide} />
           </View>
           <View
-            className={`px-gutter ${isWide ? 'w-[46%] min-w-form items-center justify-center py-10' : isNarrow ? '' : '-mt-6'}`}
+            className={`px-gutter ${isWide ? WIDE_COLUMN_CLASS_NAME : phoneColumnClassName}`}
             style={isWide ? undefined : { paddingBottom: Math.max(insets.bottom, sizes.gutter) }}
           >
             <View className="w-full gap-3 wide:max-w-96">
@@ -61,21 +56,7 @@ export function WelcomeScreen({ isSessionExpired }: { isSessionExpired: boolean 
                   : t('message')}
               </Text>
               {model.isLinkSent ? (
-                <View className="gap-2.5">
-                  <ActionError errorCode={model.linkRequest.errorCode} />
-                  <Button
-                    variant="secondary"
-                    icon="mail"
-                    label={t('linkSent.resend')}
-                    isLoading={model.linkRequest.isRunning}
-                    onPress={model.requestLink}
-                  />
-                  <Button
-                    variant="text"
-                    label={t('linkSent.changeEmail')}
-                    onPress={model.showForm}
-                  />
-                </View>
+                <LinkSentActions model={model} />
               ) : (
                 <>
                   {isSessionExpired && (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionError } from '../../components/action-error';
 import { EmailField } from '../../components/email-field';
 import { useServices } from '../../hooks/use-services';
-import type { WelcomeModel } from './use-welcome';
+import type { WelcomeModel } from './use-welcome-screen';
 
 export function SignInForm({ model }: { model: WelcomeModel }) {
   const { t } = useTranslation('welcome');

@@ -6,18 +6,11 @@ import { useClient } from '../hooks/use-client';
 import { useApp } from '../hooks/use-services';
 import { ConfirmationSheet } from './confirmation-sheet';
 
-interface SignOutDialogProps {
-  isVisible: boolean;
-  onDismiss(): void;
-}
-
-export function SignOutDialog({ isVisible, onDismiss }: SignOutDialogProps) {
+export function SignOutSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation('settings');
   const app = useApp();
   const unsentChangeCount = useStore(useClient().sync.store, (state) => state.unsentChangeCount);
   const hasUnsentChanges = unsentChangeCount > 0;
-
-  if (!isVisible) return null;
 
   return (
     <ConfirmationSheet
@@ -25,7 +18,7 @@ export function SignOutDialog({ isVisible, onDismiss }: SignOutDialogProps) {
       confirmLabel={t(hasUnsentChanges ? 'signOut.confirmWithUnsentChanges' : 'signOut.label')}
       confirmVariant={hasUnsentChanges ? 'danger' : 'primary'}
       onConfirm={() => app.signOut()}
-      onClose={onDismiss}
+      onClose={onClose}
     >
       <Text color="mutedForeground">{t('signOut.message')}</Text>
       {hasUnsentChanges && (

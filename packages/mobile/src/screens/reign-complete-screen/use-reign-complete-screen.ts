@@ -18,7 +18,7 @@ interface ReignCompleteModel {
   openStats(): void;
 }
 
-export function useReignComplete(): ReignCompleteModel {
+export function useReignCompleteScreen(): ReignCompleteModel {
   const { t } = useTranslation('reignComplete');
   const { reign } = useClient();
   const navigation = useNavigation();

@@ -22,7 +22,7 @@ interface MusicAccessModel extends TrackedAction {
 }
 
 /** Returns the status and its actions, the main one first. */
-export function useMusicAccess(): MusicAccessModel {
+export function useMusicAccessScreen(): MusicAccessModel {
   const { t } = useTranslation(['musicAccess', 'common']);
   const { musicAccess } = useClient();
   const { openSystemSettings } = useServices();

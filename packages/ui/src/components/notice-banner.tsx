@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../theme/use-has-large-text';
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import type { ColorName } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement';
 
 const TONE_COLORS = {
   neutral: 'mutedForeground',
@@ -51,19 +50,6 @@ export function NoticeBanner({
           </Text>
         </Pressable>
       )}
-    </View>
-  );
-}
-
-export function ErrorText({ children, className = '' }: { children: string; className?: string }) {
-  useAnnouncement(children);
-
-  return (
-    <View role="alert" className={`flex-row items-center gap-2 ${className}`}>
-      <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="small" color="danger" className="shrink">
-        {children}
-      </Text>
     </View>
   );
 }

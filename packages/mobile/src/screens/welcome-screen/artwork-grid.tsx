@@ -9,7 +9,7 @@ function createIndexes(length: number): number[] {
 }
 
 /** Tilted rows of drawn covers. They fade out downwards, or to the right in a wide window. */
-export function ArtworkWall({ isWide }: { isWide: boolean }) {
+export function ArtworkGrid({ isWide }: { isWide: boolean }) {
   const { width, height } = useWindowDimensions();
   const tileSize = isWide ? 180 : 118;
   const columnCount = Math.ceil((isWide ? width * 0.6 : width) / tileSize) + 2;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../tokens';
-import { useFontScale } from './font-scale';
+import { useFontScale } from '../theme/font-scale';
 
 const LARGE_FONT_SCALE = 1.3;
 

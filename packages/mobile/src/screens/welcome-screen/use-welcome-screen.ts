@@ -16,7 +16,7 @@ export interface WelcomeModel {
   signInWithApple(): Promise<void>;
 }
 
-export function useWelcome(): WelcomeModel {
+export function useWelcomeScreen(): WelcomeModel {
   const { t } = useTranslation('welcome');
   const app = useApp();
   const [email, setEmail] = useState('');
