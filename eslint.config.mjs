@@ -57,7 +57,7 @@ export default defineConfig(
   { files: ['{packages,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['**/*.js', ...TEST_FILES], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: ['packages/{core/src,desktop/src/main,mobile/src/services}/**/*.ts'],
+    files: ['packages/*/src/**/*.ts'],
     ignores: [...TEST_FILES, '**/testing/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },

@@ -57,7 +57,7 @@ test('offline, only the downloaded songs play and the others stay unplayed', asy
 
   await phone.advancePlayback(24 * 3_600_000);
 
-  await expect(phone.page.getByText('You’ve heard every downloaded song.')).toBeVisible();
+  await expect(phone.page.getByText('No downloaded song is left to play.')).toBeVisible();
   await expect(phone.counter).toHaveText('3 / 8');
   expect((await phone.listStartedLibraryIds()).toSorted()).toEqual(downloadedIds.toSorted());
 });

@@ -21,6 +21,7 @@ export * from './components/segmented-control';
 export * from './components/settings-row';
 export * from './components/sheet';
 export { SheetHost } from './components/sheet-host';
+export * from './components/skeleton';
 export * from './components/snackbar';
 export * from './components/song-row';
 export * from './components/spinner';

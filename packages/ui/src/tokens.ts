@@ -49,6 +49,8 @@ export const radii = { sm: 6, md: 12, card: 16, sheet: 24, full: 9999 } as const
 
 export const sizes = {
   gutter: 24,
+  /** The padding below a screen's content and its footer. */
+  screenBottom: 16,
   touchTarget: 44,
   button: 52,
   row: 68,
@@ -76,5 +78,6 @@ export const durations = {
   fade: 240,
   crossFade: 600,
   entrance: 900,
+  pulse: 900,
   snackbar: 4_000,
 } as const;

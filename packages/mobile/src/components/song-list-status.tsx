@@ -1,4 +1,4 @@
-import { Button, type IconName, StatusView } from '@regnal/ui';
+import { Button, type IconName, Skeleton, SongRowShapes, StatusView } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 
 import type { AsyncResult } from '../hooks/use-async-value';
@@ -16,7 +16,11 @@ export function SongListStatus({ result, empty, onRetry }: SongListStatusProps) 
 
   switch (result.status) {
     case 'loading':
-      return <StatusView title={t('songList.loading')} />;
+      return (
+        <Skeleton label={t('songList.loading')}>
+          <SongRowShapes />
+        </Skeleton>
+      );
     case 'failed':
       return (
         <StatusView

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 
 import { createFakeClient } from '../testing/fake-client';
+import { pressButton } from '../testing/press-button';
 import { renderSession, renderSignedIn } from '../testing/render-session';
 
 jest.mock('expo-linking', () => ({
@@ -18,7 +19,6 @@ const ENDED_REIGN = {
 };
 const NO_SONG = { libraryId: null, song: null };
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const pressTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 
 function createTabLock(isAvailable) {
@@ -143,6 +143,14 @@ describe('the Playing tab', () => {
     await pressButton('Open the Register');
 
     expect(screen.getByRole('tab', { name: 'Register' })).toBeSelected();
+  });
+
+  test('a reign without an eligible song can scan for new songs', async () => {
+    const { client } = await renderSignedIn({ playback: NO_SONG });
+
+    await pressButton('Re-scan library');
+
+    expect(client.library.scanLibrary).toHaveBeenCalledTimes(1);
   });
 });
 

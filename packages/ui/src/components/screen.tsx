@@ -47,7 +47,7 @@ export function Screen({
   const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
   const isFooterScrolling = useHasLargeText() && isScrollable;
   const footerView = footer ? (
-    <View className="gap-2.5 px-gutter pb-4 pt-2 wide:pb-10" style={column}>
+    <View className="gap-2.5 px-gutter pb-screen-bottom pt-2 wide:pb-10" style={column}>
       {!isFooterScrolling && (
         <LinearGradient
           colors={[colors.transparent, colors.background]}
@@ -79,7 +79,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
           >
-            <View className={`grow px-gutter pb-4 ${contentClassName}`} style={column}>
+            <View className={`grow px-gutter pb-screen-bottom ${contentClassName}`} style={column}>
               {children}
             </View>
             {isFooterScrolling && footerView}

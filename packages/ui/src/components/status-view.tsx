@@ -30,7 +30,7 @@ export function StatusView({
   return (
     <View className="w-full max-w-form grow items-center justify-center gap-2 self-center py-6">
       <View className="mb-2.5 size-22 items-center justify-center rounded-full border border-divider bg-card">
-        {icon ? <Icon name={icon} size={32} color={iconColor} /> : <Spinner />}
+        {icon ? <Icon name={icon} size={32} color={iconColor} /> : <Spinner size="large" />}
       </View>
       <Text
         role="heading"

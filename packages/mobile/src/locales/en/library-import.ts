@@ -8,11 +8,9 @@ export const libraryImport = {
   refresh: 'Refresh',
   empty: {
     title: 'Nothing to play yet',
-    message: 'Your library is empty — add songs in Music, then refresh.',
-  },
-  noEligibleSongs: {
-    title: 'Nothing to play yet',
-    message: 'None of the songs in your library can play. Add songs in Music, then refresh.',
+    noSongs: 'Your library is empty — add songs in Music, then refresh.',
+    noEligibleSongs:
+      'None of the songs in your library can play. Add songs in Music, then refresh.',
   },
   failed: 'The import stopped',
   serverUnreachable: {

@@ -7,13 +7,13 @@ export const nowPlaying = {
   recentlyPlayed: 'Recently played',
   notices: {
     repeatedFailures: 'Playback stopped: these songs wouldn’t play. None was counted.',
-    noDownloadedSongs: 'You’ve heard every downloaded song. The rest play when you’re back online.',
+    noDownloadedSongs: 'No downloaded song is left to play. The rest play when you’re back online.',
     subscriptionRequired: 'Playback stopped: your Apple Music subscription isn’t active.',
     interactionRequired: 'Your browser needs one more press of Play.',
     remote: { phone: 'Playing on your phone', web: 'Playing in a browser' },
     playHere: 'Play here',
     readOnly: 'Read-only. Unlock Regnal on your iPhone to play, pardon and banish here.',
-    syncLibraryOff: 'Sync Library is off in Music’s settings, so some songs may not play.',
+    syncLibraryOff: 'Turn on Sync Library in Music’s settings, or some songs won’t play.',
     unreachable: 'Apple Music isn’t answering.',
     firstReign: 'A reign plays every song once before any repeats.',
     learnMore: 'More',
@@ -25,8 +25,10 @@ export const nowPlaying = {
   },
   noSong: {
     title: 'Nothing left to play',
-    message: 'Every remaining song is banished or unavailable. Show mercy, or add songs in Music.',
+    message:
+      'Every song is banished, deleted or unavailable. Show mercy, or add songs in\u00a0Music.',
     openRegister: 'Open the Register',
+    scanLibrary: 'Re-scan library',
   },
   help: {
     title: 'How Regnal works',

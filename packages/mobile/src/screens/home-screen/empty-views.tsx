@@ -3,8 +3,10 @@ import { Button, Screen, sizes, StatusView } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { ActionError } from '../../components/action-error';
 import { ReignHeader } from '../../components/reign-header';
 import { ServerStateStatus } from '../../components/server-state-status';
+import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 
 export function NoReignView() {
@@ -30,6 +32,9 @@ export function NoReignView() {
 export function NoEligibleSongView() {
   const { t } = useTranslation('nowPlaying');
   const navigation = useNavigation();
+  const { clientType, library } = useClient();
+  const scan = useStore(library.store, (state) => state.scan);
+  const runAction = useRunAction();
 
   return (
     <Screen header={<ReignHeader />} maxWidth={sizes.form} hasBottomInset={false}>
@@ -38,6 +43,16 @@ export function NoEligibleSongView() {
           label={t('noSong.openRegister')}
           onPress={() => navigation.navigate('Tabs', { screen: 'SentenceList' })}
         />
+        {clientType === 'phone' && (
+          <Button
+            variant="secondary"
+            icon="refresh-cw"
+            label={t('noSong.scanLibrary')}
+            isLoading={scan.type === 'scanning'}
+            onPress={() => runAction(() => library.scanLibrary())}
+          />
+        )}
+        <ActionError errorCode={scan.type === 'failed' ? scan.errorCode : null} />
       </StatusView>
     </Screen>
   );

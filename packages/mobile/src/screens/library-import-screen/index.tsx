@@ -7,6 +7,7 @@ import { ServerStateStatus } from '../../components/server-state-status';
 import { useRunAction } from '../../hooks/use-action';
 import { useClient } from '../../hooks/use-client';
 import { getErrorText } from '../../i18n/error-text';
+import { EmptyLibraryStatus } from './empty-library-status';
 import { ImportProgress } from './import-progress';
 
 export function LibraryImportScreen() {
@@ -42,16 +43,5 @@ function ImportStatus() {
     );
   }
   if (!lastScan) return <ImportProgress readCount={0} totalCount={null} />;
-
-  const textKey = lastScan.songCount === 0 ? 'empty' : 'noEligibleSongs';
-  return (
-    <StatusView
-      icon="music"
-      headingLevel={1}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`)}
-    >
-      <Button icon="refresh-cw" label={t('refresh')} onPress={scanLibrary} />
-    </StatusView>
-  );
+  return <EmptyLibraryStatus playableCount={lastScan.songCount} onRefresh={scanLibrary} />;
 }

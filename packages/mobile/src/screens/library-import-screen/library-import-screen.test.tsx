@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { buildLibrarySong } from '@regnal/core/testing';
+import { screen } from '@testing-library/react-native';
 
+import { createFakeClient } from '../../testing/fake-client';
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { LibraryImportScreen } from '.';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const renderImport = (options) => renderScreen(<LibraryImportScreen />, options);
 
 test('a running import shows its count and progress', async () => {
@@ -23,6 +25,15 @@ test('an empty library can be refreshed', async () => {
 
   expect(screen.getByText(/^Your library is empty/)).toBeOnTheScreen();
   expect(client.library.scanLibrary).toHaveBeenCalledTimes(1);
+});
+
+test('a library of unplayable songs is not called empty', async () => {
+  const client = createFakeClient({ library: { lastScan: { songCount: 0 } } });
+  client.library.listUnplayableSongs.mockResolvedValue([buildLibrarySong()]);
+
+  await renderImport({ client });
+
+  expect(await screen.findByText(/^None of the songs in your library can play/)).toBeOnTheScreen();
 });
 
 test('a failed import gives its reason and can be retried', async () => {

@@ -12,10 +12,12 @@ import {
 } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionError } from '../../components/action-error';
 import { OnboardingHeader } from '../../components/onboarding-header';
 import { ReignHeader } from '../../components/reign-header';
+import { SnackbarInset } from '../../components/snackbar-inset';
 import { useMusicAccessScreen } from './use-music-access-screen';
 
 const PERMISSIONS = [
@@ -38,6 +40,8 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
   );
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const insets = useSafeAreaInsets();
+  const bottomInset = hasReign ? 0 : insets.bottom;
   const headingLevel = hasReign ? 2 : 1;
 
   if (status === 'checking' || status === 'granted') {
@@ -70,7 +74,11 @@ export function MusicAccessScreen({ hasReign }: { hasReign: boolean }) {
       maxWidth={sizes.form}
       hasBottomInset={!hasReign}
       contentClassName="wide:justify-center"
-      footer={!isWide && buttons}
+      footer={
+        !isWide && (
+          <SnackbarInset bottomMargin={bottomInset + sizes.screenBottom}>{buttons}</SnackbarInset>
+        )
+      }
     >
       <View className="grow justify-center gap-2.5 pt-3 wide:grow-0 wide:pb-6">
         {!isShort && (

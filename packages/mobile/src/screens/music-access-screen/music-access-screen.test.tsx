@@ -1,10 +1,10 @@
 import { AppError } from '@regnal/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { MusicAccessScreen } from '.';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const renderStatus = (musicAccessStatus, options?) =>
   renderScreen(<MusicAccessScreen hasReign={false} />, { musicAccessStatus, ...options });
 

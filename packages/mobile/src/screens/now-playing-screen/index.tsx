@@ -75,7 +75,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   return (
     <>
       <ReignHeader />
-      <View className={`-mb-4 grow ${isShort ? 'gap-2 pt-3' : 'gap-4 pt-5'}`}>
+      <View className={`-mb-screen-bottom grow ${isShort ? 'gap-2 pt-3' : 'gap-4 pt-5'}`}>
         <View className={`grow justify-center ${isShort ? 'gap-2' : 'gap-3'}`}>
           <FittedArtwork
             style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
@@ -109,7 +109,7 @@ function WideLayout({ onOpenHelp }: LayoutProps) {
         </View>
       </View>
       {clientType === 'web' && (
-        <SnackbarInset className="-mb-4 pb-4">
+        <SnackbarInset bottomMargin={sizes.screenBottom}>
           <ShortcutLegend />
         </SnackbarInset>
       )}

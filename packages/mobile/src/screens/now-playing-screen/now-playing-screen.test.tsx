@@ -9,6 +9,7 @@ import {
 
 import { useUnlockStore } from '../../stores/unlock-store';
 import { CURRENT_SONG } from '../../testing/fake-client';
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { NowPlayingScreen } from '.';
 
@@ -20,7 +21,6 @@ jest.mock('expo-haptics', () => ({
 const NEXT_SONG = buildLibrarySong({ libraryId: 'i.next', title: 'Northbound' });
 
 const renderPlayer = (options?) => renderScreen(<NowPlayingScreen />, options);
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const advanceSong = (client) =>
   act(() => client.playback.store.setState({ libraryId: NEXT_SONG.libraryId, song: NEXT_SONG }));
 
@@ -113,7 +113,7 @@ describe('playback', () => {
 describe('notices', () => {
   test.each([
     ['repeatedFailures', /None was counted/],
-    ['noDownloadedSongs', /every downloaded song/],
+    ['noDownloadedSongs', /No downloaded song is left/],
     ['subscriptionRequired', /subscription isn’t active/],
     ['interactionRequired', /one more press of Play/],
   ])('%s is explained', async (notice, expected) => {

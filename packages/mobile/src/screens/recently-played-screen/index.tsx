@@ -20,7 +20,10 @@ export function RecentlyPlayedScreen() {
           keyExtractor={(song) => song.libraryId}
           renderItem={({ item: song }) => <RecentSongRow song={song} />}
           maintainVisibleContentPosition={{ autoscrollToTopThreshold: sizes.row }}
-          contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: 16 }}
+          contentContainerStyle={{
+            paddingHorizontal: sizes.gutter,
+            paddingBottom: sizes.screenBottom,
+          }}
           ListHeaderComponent={
             <Text variant="small" color="mutedForeground" className="pb-2">
               {t('explanation')}

@@ -14,9 +14,11 @@ import {
 } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ActionError } from '../../components/action-error';
+import { SnackbarInset } from '../../components/snackbar-inset';
 import { useClient } from '../../hooks/use-client';
 import { ReignStats } from './reign-stats';
 import { useCountUp } from './use-count-up';
@@ -29,10 +31,32 @@ export function ReignCompleteScreen() {
   const countUp = useCountUp();
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const insets = useSafeAreaInsets();
   if (!reign?.endedAt) return null;
 
   const dayCount = getReignDayCount({ startedAt: reign.startedAt, endedAt: reign.endedAt });
   const songs = t('common:songCount', { count: reign.position });
+  // These buttons appear where Skip was, so an extra tap on Skip must not reach them.
+  const buttons = (
+    <View
+      className="gap-2.5"
+      style={{ opacity: countUp.fraction, pointerEvents: countUp.isFinished ? 'auto' : 'none' }}
+    >
+      <ActionError errorCode={model.errorCode} />
+      <Button
+        variant="accent"
+        label={t('beginNextReign')}
+        isLoading={model.isRunning}
+        onPress={model.beginNextReign}
+      />
+      <Button
+        variant="secondary"
+        icon="share"
+        label={t('common:share')}
+        onPress={() => model.openShareCard(reign.number)}
+      />
+    </View>
+  );
 
   return (
     <Screen
@@ -72,25 +96,11 @@ export function ReignCompleteScreen() {
         </Text>
         <ReignStats reignNumber={reign.number} fraction={countUp.fraction} />
       </View>
-      {/* These buttons appear where Skip was, so an extra tap on Skip must not reach them. */}
-      <View
-        className="gap-2.5"
-        style={{ opacity: countUp.fraction, pointerEvents: countUp.isFinished ? 'auto' : 'none' }}
-      >
-        <ActionError errorCode={model.errorCode} />
-        <Button
-          variant="accent"
-          label={t('beginNextReign')}
-          isLoading={model.isRunning}
-          onPress={model.beginNextReign}
-        />
-        <Button
-          variant="secondary"
-          icon="share"
-          label={t('common:share')}
-          onPress={() => model.openShareCard(reign.number)}
-        />
-      </View>
+      {isWide ? (
+        buttons
+      ) : (
+        <SnackbarInset bottomMargin={insets.bottom + sizes.screenBottom}>{buttons}</SnackbarInset>
+      )}
     </Screen>
   );
 }

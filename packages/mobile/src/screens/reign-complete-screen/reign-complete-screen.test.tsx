@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { completeUnlockRequest } from '../../stores/unlock-store';
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { ReignCompleteScreen } from '.';
 
@@ -9,8 +10,6 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function renderEntrance(options?) {
   const current = {

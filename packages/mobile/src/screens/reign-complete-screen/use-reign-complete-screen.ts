@@ -8,7 +8,7 @@ import { useClient } from '../../hooks/use-client';
 import { useHaptics } from '../../hooks/use-haptics';
 import { useOpenShareCard } from '../../hooks/use-open-share-card';
 import { useRequireUnlock } from '../../hooks/use-require-unlock';
-import { hideSnackbar, showSnackbar } from '../../stores/snackbar-store';
+import { showSnackbar } from '../../stores/snackbar-store';
 
 interface ReignCompleteModel {
   isRunning: boolean;
@@ -28,8 +28,6 @@ export function useReignCompleteScreen(): ReignCompleteModel {
   const { runAction, isRunning, errorCode } = useTrackedAction();
 
   useEffect(() => playHaptic('success'), [playHaptic]);
-  // The message about the last song would cover the buttons.
-  useEffect(hideSnackbar, []);
 
   return {
     isRunning,

@@ -4,7 +4,9 @@ import {
   Screen,
   ScreenHeader,
   SegmentedControl,
-  StatusView,
+  sizes,
+  Skeleton,
+  SongRowShapes,
   useHasLargeText,
   useIsShort,
   useIsWide,
@@ -40,7 +42,10 @@ export function SentenceListScreen() {
   if (!model.isLoaded) {
     return (
       <Screen header={<ScreenHeader title={t('title')} />} hasBottomInset={false}>
-        <StatusView title={t('loading')} />
+        <Skeleton label={t('loading')}>
+          <View className="mb-2.5 h-touch-target rounded-md bg-card" />
+          <SongRowShapes />
+        </Skeleton>
       </Screen>
     );
   }
@@ -96,7 +101,7 @@ export function SentenceListScreen() {
         hasWarrantButton &&
         !isWide &&
         !hasLargeText && (
-          <SnackbarInset className="-mb-4 pb-4">
+          <SnackbarInset bottomMargin={sizes.screenBottom}>
             <WarrantButton size={isShort ? 'small' : 'regular'} />
           </SnackbarInset>
         )

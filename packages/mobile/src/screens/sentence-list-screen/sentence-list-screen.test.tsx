@@ -53,7 +53,7 @@ describe('rows', () => {
   it('does not claim to be empty while it loads', async () => {
     await renderSentences([], { isLoaded: false });
 
-    expect(screen.getByText('Opening the Register')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Opening the Register' })).toBeOnTheScreen();
   });
 
   it('marks a row whose change has not reached Apple Music', async () => {

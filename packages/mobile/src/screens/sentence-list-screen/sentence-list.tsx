@@ -1,4 +1,5 @@
 import type { FailedChange, SentenceRow } from '@regnal/core';
+import { sizes } from '@regnal/ui';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -53,6 +54,7 @@ export function SentenceList({ sentences, query, header, onSelect, onRevoke }: S
       data={sentences}
       keyExtractor={(sentence) => sentence.id}
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: sizes.screenBottom }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={handleDragStart}
       ListHeaderComponent={

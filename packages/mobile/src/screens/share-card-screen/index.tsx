@@ -1,11 +1,11 @@
-import { Button, Screen, SegmentedControl, StatusView, useIsWide } from '@regnal/ui';
+import { Button, Screen, SegmentedControl, Skeleton, useIsWide } from '@regnal/ui';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewInstance } from 'react-native';
 
 import { ActionError } from '../../components/action-error';
 import { BackHeader } from '../../components/back-header';
-import { getCaptureWidth } from './card-capture';
+import { CARD_ASPECT_RATIO, getCaptureWidth } from './card-capture';
 import { CardPreview } from './card-preview';
 import { ReignStepper } from './reign-stepper';
 import { RevealSwitch } from './reveal-switch';
@@ -23,7 +23,13 @@ export function ShareCardScreen() {
   if (!model.isLoaded) {
     return (
       <Screen header={header}>
-        <StatusView title={t('loading')} />
+        <Skeleton label={t('loading')}>
+          <View className="mb-4 h-touch-target max-w-form rounded-md bg-card" />
+          <View
+            className="max-w-form rounded-card bg-card"
+            style={{ aspectRatio: CARD_ASPECT_RATIO }}
+          />
+        </Skeleton>
       </Screen>
     );
   }

@@ -1,13 +1,12 @@
 import { AppError } from '@regnal/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { SignInLinkScreen } from '.';
 
 jest.mock('expo-linking');
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderLink({ token = 'abc', isSignedIn = false, clientType = 'phone' } = {}) {
   const onDismiss = jest.fn();

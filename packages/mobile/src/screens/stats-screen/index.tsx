@@ -1,12 +1,4 @@
-import {
-  Screen,
-  ScreenHeader,
-  SectionHeading,
-  sizes,
-  StatGrid,
-  StatusView,
-  Text,
-} from '@regnal/ui';
+import { Screen, ScreenHeader, SectionHeading, sizes, Skeleton, StatGrid, Text } from '@regnal/ui';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,7 +49,10 @@ export function StatsScreen() {
           data={pastReigns}
           keyExtractor={(reign) => String(reign.number)}
           renderItem={({ item: reign }) => <PastReignRow reign={reign} records={records} />}
-          contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: 16 }}
+          contentContainerStyle={{
+            paddingHorizontal: sizes.gutter,
+            paddingBottom: sizes.screenBottom,
+          }}
           ListHeaderComponent={summary}
           ListEmptyComponent={
             <Text variant="small" color="mutedForeground" className="pt-1">
@@ -66,7 +61,11 @@ export function StatsScreen() {
           }
         />
       ) : (
-        <StatusView title={t('loading')} />
+        <Skeleton label={t('loading')}>
+          <View className="h-34 rounded-card bg-card" />
+          <View className="my-3 h-40 rounded-card bg-card" />
+          <View className="h-15 rounded-card bg-card" />
+        </Skeleton>
       )}
     </Screen>
   );

@@ -1,20 +1,15 @@
 import { Screen, sizes, SongRow, Text } from '@regnal/ui';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/back-header';
 import { SongListStatus } from '../../components/song-list-status';
-import { useAsyncValue } from '../../hooks/use-async-value';
-import { useClient } from '../../hooks/use-client';
+import { useUnplayableSongs } from '../../hooks/use-unplayable-songs';
 import { formatArtist, formatTitle } from '../../i18n/format';
 
 export function UnplayableSongsScreen() {
   const { t } = useTranslation('unplayableSongs');
-  const { library } = useClient();
-  const loadSongs = useCallback(() => library.listUnplayableSongs(), [library]);
-  const { result, reload } = useAsyncValue(loadSongs);
-  const songs = result.status === 'loaded' ? result.value : [];
+  const { songs, result, reload } = useUnplayableSongs();
   const hasSongs = songs.length > 0;
 
   return (

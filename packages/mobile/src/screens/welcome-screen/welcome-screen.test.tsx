@@ -2,12 +2,12 @@ import { AppError } from '@regnal/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { pressButton } from '../../testing/press-button';
 import { renderScreen } from '../../testing/render-screen';
 import { WelcomeScreen } from '.';
 
 const renderWelcome = (options?) =>
   renderScreen(<WelcomeScreen isSessionExpired={false} />, options);
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function requestLink(email) {
   await fireEvent.changeText(screen.getByLabelText('Email address'), email);
