@@ -1,3 +1,5 @@
+import { breakRendering } from '../support/device-faults';
+import { URLS } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { captureBrowser } from './capture';
 import { EDGE_CASE_LIBRARY, SAMPLE_LIBRARY, seedHistory } from './sample-data';
@@ -104,4 +106,68 @@ test.describe(() => {
     await web.openTab('Register');
     await captureBrowser(web.page, 'edge-register');
   });
+});
+
+test('the first connection', async ({ openApp, account, consoleMonitor }) => {
+  consoleMonitor.allowMessage(/Failed to load resource/);
+  const web = await openApp('web');
+  const { page } = web;
+  await page.route(`${URLS.apiUrl}/state*`, () => undefined);
+  await web.signIn(account);
+  await expect(web.getHeading('Looking for your reign')).toBeVisible();
+  await captureBrowser(page, 'loading');
+
+  await web.setAirplaneMode(true);
+  await expect(web.getHeading('Waiting for a connection')).toBeVisible();
+  await captureBrowser(page, 'offline');
+});
+
+test('failures', async ({ phone, openWebClient, library, consoleMonitor }) => {
+  consoleMonitor.allowMessage(/Failed to load resource|format is not a function/);
+  await phone.waitUntilReady();
+  const web = await openWebClient();
+  const { page } = web;
+  await web.openTab('Register');
+  await captureBrowser(page, 'register-empty');
+
+  await page.route(`${URLS.apiUrl}/sentences`, (route) =>
+    route.fulfill({ status: 422, json: { code: 'limit_exceeded', detail: 'Too many sentences' } }),
+  );
+  await web.openTab('Playing');
+  await web.createSentence();
+  await web.openTab('Register');
+  await expect(web.getButton('Dismiss')).toBeVisible();
+  await captureBrowser(page, 'register-failed');
+
+  await library.updateSettings({ canPlay: false });
+  await web.openTab('Playing');
+  await expect(web.getButton('Open Apple Music')).toBeVisible();
+  await captureBrowser(page, 'subscription-lapsed');
+
+  await breakRendering(page);
+  await web.openTab('Stats');
+  await expect(web.getButton('Restart Regnal')).toBeVisible();
+  await captureBrowser(page, 'crash');
+});
+
+test('songs that do not load', async ({
+  phone,
+  account,
+  openWebClient,
+  library,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowMessage(/Failed to load resource|with status 400/);
+  await phone.skipSongs(2);
+  await expect
+    .poll(async () => (await account.readState()).reign?.consumedEntryIds)
+    .toHaveLength(2);
+  await library.injectFault({ operation: 'lookupSongs', effect: { type: 'status', status: 400 } });
+  const web = await openWebClient();
+  await expect(web.songTitle).toHaveText('Up next');
+  await captureBrowser(web.page, 'now-playing-no-details');
+
+  await web.getButton('Recently played').click();
+  await expect(web.getHeading('These songs didn’t load')).toBeVisible();
+  await captureBrowser(web.page, 'recently-played-failed');
 });

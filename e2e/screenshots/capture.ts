@@ -63,8 +63,7 @@ async function saveImages(page: Page, directoryName: string, name: string): Prom
 async function resizePhone(page: Page, size: (typeof PHONE_SIZES)[number]): Promise<void> {
   await page.setViewportSize(size);
   // The app reads the insets from this element's padding, when the padding's transition ends.
-  await page.evaluate(async (insets) => {
-    const element = document.querySelector<HTMLElement>('body > [style*="safe-area-inset"]')!;
+  await page.locator('body > [style*="safe-area-inset"]').evaluate(async (element, insets) => {
     const style = document.head.appendChild(document.createElement('style'));
     style.textContent = `html body > [style*='safe-area-inset'] { padding: ${insets} !important; }`;
     await Promise.all(element.getAnimations().map((animation) => animation.finished));

@@ -25,8 +25,10 @@ test('a first reign', async ({ phone }) => {
   await capturePhone(page, 'recently-played-empty');
   await phone.getButton('Back').click();
 
-  await phone.openTab('Register');
-  await capturePhone(page, 'register-empty');
+  for (const state of ['Spared', 'Struck', 'Awaiting'] as const) {
+    await phone.openSentenceList(state);
+    await capturePhone(page, `register-${state.toLowerCase()}-empty`);
+  }
   await phone.openTab('Stats');
   await capturePhone(page, 'stats-empty');
 
