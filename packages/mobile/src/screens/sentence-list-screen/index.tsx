@@ -109,9 +109,8 @@ export function SentenceListScreen() {
     >
       {hasRows ? (
         <SentenceList
-          key={selectedState}
           sentences={sentences}
-          query={model.appliedQuery}
+          filterKey={`${selectedState}:${model.appliedQuery}`}
           header={
             hasWarrantButton &&
             !isWide &&

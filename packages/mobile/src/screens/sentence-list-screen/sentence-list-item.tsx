@@ -21,7 +21,10 @@ interface SentenceListItemProps {
   onRevoke(sentence: SentenceRow): void;
 }
 
-/** An awaiting row is revoked by a swipe on a phone, and by a button in the web client. */
+/**
+ * An awaiting row is revoked by a swipe on a phone, and by a button in the web client. Rows of every
+ * state have the same structure, so that the list recycles them when the tab changes.
+ */
 export const SentenceListItem = memo(function SentenceListItem({
   sentence,
   failedChange,
@@ -53,7 +56,7 @@ export const SentenceListItem = memo(function SentenceListItem({
 
   return (
     <View>
-      {clientType === 'phone' && isAwaiting ? (
+      {clientType === 'phone' ? (
         <RevocationSwipeable
           isEnabled={canRevoke}
           isOpen={isSwiped}

@@ -12,10 +12,13 @@ import { SentenceListItem } from './sentence-list-item';
 import { isSentenceChange } from './sentence-status';
 import { useHasLayout } from './use-has-layout';
 
+/** FlashList's default on a phone. In a browser it is twice this, which slows opening the list. */
+const DRAW_DISTANCE = 250;
+
 interface SentenceListProps {
   sentences: readonly SentenceRow[];
-  /** The list returns to its top when `query` changes. */
-  query: string;
+  /** Identifies the filter. When it changes, the list returns to its top and closes a swiped row. */
+  filterKey: string;
   /** Scrolls with the rows. */
   header: ReactNode;
   onSelect(sentenceId: string): void;
@@ -26,7 +29,13 @@ function indexByLibraryId(changes: readonly FailedChange[]): Map<string, FailedC
   return new Map(changes.flatMap((change) => change.libraryIds.map((id) => [id, change])));
 }
 
-export function SentenceList({ sentences, query, header, onSelect, onRevoke }: SentenceListProps) {
+export function SentenceList({
+  sentences,
+  filterKey,
+  header,
+  onSelect,
+  onRevoke,
+}: SentenceListProps) {
   const hasLayout = useHasLayout();
   const now = useNow();
   const listRef = useRef<FlashListRef<SentenceRow>>(null);
@@ -37,7 +46,13 @@ export function SentenceList({ sentences, query, header, onSelect, onRevoke }: S
     [failedChanges],
   );
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
+
+  const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);
+  if (filterKey !== previousFilterKey) {
+    setPreviousFilterKey(filterKey);
+    setSwipedSentenceId(null);
+  }
 
   // In a browser, `keyboardDismissMode` would also blur the search field on `scrollToTop`.
   function handleDragStart() {
@@ -52,6 +67,7 @@ export function SentenceList({ sentences, query, header, onSelect, onRevoke }: S
     <FlashList
       ref={listRef}
       data={sentences}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(sentence) => sentence.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: sizes.screenBottom }}
