@@ -30,7 +30,7 @@ async function waitUntilDrawn(page: Page): Promise<void> {
 function scrollViews(page: Page, edge: 'start' | 'end'): Promise<boolean> {
   return page.evaluate((isEnd) => {
     const root = document.querySelector('[aria-modal=true]') ?? document;
-    const views = [...root.querySelectorAll('div')].filter(
+    const views = [...root.querySelectorAll('div, section')].filter(
       (view) =>
         view.scrollHeight > view.clientHeight && getComputedStyle(view).overflowY === 'auto',
     );

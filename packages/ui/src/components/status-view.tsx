@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/use-has-large-text';
+import { useIsShort } from '../hooks/use-is-short';
 import type { ColorName } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
@@ -27,11 +29,17 @@ export function StatusView({
   headingLevel = 2,
   children,
 }: StatusViewProps) {
+  const isShort = useIsShort();
+  const hasLargeText = useHasLargeText();
+  const isIconHidden = isShort && hasLargeText && icon !== undefined;
+
   return (
     <View className="w-full max-w-form grow items-center justify-center gap-2 self-center py-6">
-      <View className="mb-2.5 size-22 items-center justify-center rounded-full border border-divider bg-card">
-        {icon ? <Icon name={icon} size={32} color={iconColor} /> : <Spinner size="large" />}
-      </View>
+      {!isIconHidden && (
+        <View className="mb-2.5 size-22 items-center justify-center rounded-full border border-divider bg-card">
+          {icon ? <Icon name={icon} size={32} color={iconColor} /> : <Spinner size="large" />}
+        </View>
+      )}
       <Text
         role="heading"
         aria-level={headingLevel}

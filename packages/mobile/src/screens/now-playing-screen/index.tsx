@@ -23,6 +23,7 @@ import { PlayerNotice } from './player-notice';
 import { ShortcutLegend } from './shortcut-legend';
 
 const MIN_ARTWORK_SIZE = 140;
+const LARGE_TEXT_MIN_ARTWORK_SIZE = 72;
 const COMPACT_MAX_WIDTH = 520;
 const WIDE_MAX_WIDTH = 1120;
 
@@ -70,6 +71,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   const notice = <PlayerNotice onOpenHelp={onOpenHelp} />;
+  const minArtworkSize = hasLargeText ? LARGE_TEXT_MIN_ARTWORK_SIZE : MIN_ARTWORK_SIZE;
   const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
 
   return (
@@ -78,7 +80,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
       <View className={`-mb-screen-bottom grow ${isShort ? 'gap-2 pt-3' : 'gap-4 pt-5'}`}>
         <View className={`grow justify-center ${isShort ? 'gap-2' : 'gap-3'}`}>
           <FittedArtwork
-            style={{ flexGrow: 1, minHeight: MIN_ARTWORK_SIZE, maxHeight: columnWidth }}
+            style={{ flexGrow: 1, minHeight: minArtworkSize, maxHeight: columnWidth }}
           />
           {clientType === 'phone' && <LongPressHint />}
         </View>
