@@ -18,6 +18,8 @@ import { FakeWarrantServer, PAIRING_CODE } from './fake-warrant-server';
 import { MemoryValueStore } from './memory-value-store';
 import { buildSentence } from './record-factories';
 
+const DAY_MS = 24 * 3_600_000;
+
 /** One listener's mock library, server and Macs, for tests. */
 export class CompanionHarness {
   readonly clock = new FakeClock();
@@ -31,7 +33,7 @@ export class CompanionHarness {
   private readonly music = new MockAppleMusic(this.clock);
 
   constructor(songs: SongInput[]) {
-    const dateAdded = new Date(this.clock.now() - 86_400_000).toISOString();
+    const dateAdded = new Date(this.clock.now() - DAY_MS).toISOString();
     this.library = this.music.createLibrary({ songs: [] });
     this.songs = songs.map((song) => this.library.addSong({ dateAdded, ...song }));
     this.ports = this.createPorts();

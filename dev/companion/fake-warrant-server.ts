@@ -8,6 +8,13 @@ const WARRANT_ID = 'warrant-1';
 
 export type Route = 'redeem' | 'pending' | 'claims' | 'results' | 'devices';
 
+interface NetworkFault {
+  /** Default: every route. */
+  route?: Route;
+  /** `request`: the route is unreachable. `response`: it takes effect, and the response is lost. */
+  loses: 'request' | 'response';
+}
+
 interface WarrantItem {
   sentence: Sentence;
   claimedBy: string | null;
@@ -35,8 +42,7 @@ export class FakeWarrantServer {
   readonly items = new Map<string, WarrantItem>();
   /** A paired device's token is its ID. */
   readonly deviceIds = new Set<string>();
-  /** `request`: the route is unreachable. `response`: it takes effect, and the response is lost. */
-  networkFault: { route?: Route; loses: 'request' | 'response' } | null = null;
+  networkFault: NetworkFault | null = null;
   private pairingCount = 0;
 
   addSentence(sentence: Sentence): void {
@@ -59,7 +65,7 @@ export class FakeWarrantServer {
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
     const route = config.url?.match(/redeem|pending|claims|results|devices/)?.[0] as Route;
-    const fault = (this.networkFault?.route ?? route) === route ? this.networkFault : null;
+    const fault = this.getNetworkFault(route);
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (fault?.loses === 'request') throw networkError;
 
@@ -71,6 +77,11 @@ export class FakeWarrantServer {
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_REQUEST, config, null, response);
   };
+
+  private getNetworkFault(route: Route): NetworkFault | null {
+    const fault = this.networkFault;
+    return fault?.route === undefined || fault.route === route ? fault : null;
+  }
 
   private handleRequest(route: Route, deviceId: string, body: RequestBody): Reply {
     if (route === 'redeem') return this.redeemCode(body.code);

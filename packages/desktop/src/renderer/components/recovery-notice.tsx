@@ -2,15 +2,15 @@ import type { RecoveredDeletion } from '@regnal/core/warrants';
 import { NoticeBanner } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 
-import { isolateText } from '../hooks/use-song-text';
+import { useSongText } from '../hooks/use-song-text';
+import { isolateText, truncateText } from '../text-format';
 
 const MAX_TITLE_LENGTH = 48;
 
 export function RecoveryNotice({ deletion }: { deletion: RecoveredDeletion }) {
   const { t } = useTranslation('companion');
-  const characters = [...(deletion.title.trim() || t('song.unknownTitle'))];
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
-  const title = isolateText(characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis);
+  const { getTitle } = useSongText();
+  const title = isolateText(truncateText(getTitle(deletion), MAX_TITLE_LENGTH));
 
   return deletion.isDeleted ? (
     <NoticeBanner icon="check" tone="success" message={t('recovery.deleted', { title })} />

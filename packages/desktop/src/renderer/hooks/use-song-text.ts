@@ -2,16 +2,15 @@ import type { SongIdentity } from '@regnal/core/songs';
 import { formatDuration } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Keeps right-to-left `text` from reordering its neighbors, or setting the line's direction. */
-export function isolateText(text: string): string {
-  return `\u200e\u2068${text}\u2069`;
+import { isolateText, joinDetails } from '../text-format';
+
+interface SongText {
+  getTitle(song: Pick<SongIdentity, 'title'>): string;
+  /** Returns the artist, the duration and the album in one line. */
+  getDetails(song: SongIdentity): string;
 }
 
-export function joinDetails(details: readonly (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-export function useSongText(): Record<'getTitle' | 'getDetails', (song: SongIdentity) => string> {
+export function useSongText(): SongText {
   const { t } = useTranslation('companion');
   return {
     getTitle: (song) => song.title.trim() || t('song.unknownTitle'),

@@ -1,14 +1,14 @@
 import type { CompanionState } from '@regnal/core/warrants';
-import { Button, type ButtonProps, type IconName, NumberedSteps, StatusView } from '@regnal/ui';
+import { Button, type IconName, NumberedSteps, StatusView } from '@regnal/ui';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CenteredContent } from '../components/centered-content';
+import { LoadQueueButton } from '../components/load-queue-button';
 import { RecoveryNotice } from '../components/recovery-notice';
 import { WindowFrame } from '../components/window-frame';
 import { useBridge } from '../hooks/use-bridge';
-import { useCommand } from '../hooks/use-command';
 import { getProblem, type Problem } from '../problems';
 
 const PROBLEM_ICONS: Record<Problem, IconName> = {
@@ -20,12 +20,6 @@ const PROBLEM_ICONS: Record<Problem, IconName> = {
   storage: 'hard-drive',
   unknown: 'alert-circle',
 };
-
-function ReloadButton(props: Pick<ButtonProps, 'label' | 'variant'>) {
-  const bridge = useBridge();
-  const [loadQueue, isLoading] = useCommand(() => bridge.loadQueue());
-  return <Button {...props} isLoading={isLoading} onPress={loadQueue} />;
-}
 
 function AutomationSteps() {
   const { t } = useTranslation('companion', { keyPrefix: 'problems.automation_denied' });
@@ -63,7 +57,7 @@ export function EmptyScreen({ recoveredDeletion }: Pick<CompanionState, 'recover
           title={t('empty.title')}
           message={t('empty.message')}
         >
-          <ReloadButton variant="secondary" label={t('common.checkAgain')} />
+          <LoadQueueButton variant="secondary" label={t('common.checkAgain')} />
         </StatusView>
       </CenteredContent>
     </WindowFrame>
@@ -84,7 +78,7 @@ export function BlockedScreen({ errorCode }: Pick<CompanionState, 'errorCode'>) 
           message={t(`problems.${problem}.message`)}
         >
           {isAutomationDenied && <AutomationSteps />}
-          <ReloadButton
+          <LoadQueueButton
             variant={isAutomationDenied ? 'secondary' : 'primary'}
             label={t('common.tryAgain')}
           />

@@ -1,19 +1,13 @@
-import {
-  type CompanionErrorCode,
-  type CompanionState,
-  PAIRING_CODE_LENGTH,
-} from '@regnal/core/warrants';
+import type { CompanionErrorCode, CompanionState } from '@regnal/core/warrants';
 import { Button, ErrorText, LogoIcon, Text } from '@regnal/ui';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CenteredContent } from '../../components/centered-content';
 import { WindowFrame } from '../../components/window-frame';
-import { useBridge } from '../../hooks/use-bridge';
-import { useCommand } from '../../hooks/use-command';
 import { getProblem } from '../../problems';
 import { CodeInput } from './code-input';
+import { usePairingForm } from './use-pairing-form';
 
 function getErrorKey(errorCode: CompanionErrorCode) {
   if (errorCode === 'code_expired' || errorCode === 'rate_limited') return errorCode;
@@ -24,29 +18,7 @@ function getErrorKey(errorCode: CompanionErrorCode) {
 
 export function PairingScreen({ errorCode }: Pick<CompanionState, 'errorCode'>) {
   const { t } = useTranslation('companion', { keyPrefix: 'pairing' });
-  const bridge = useBridge();
-  const [code, setCode] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const [pair, isPairing] = useCommand(() => bridge.pair(code));
-  const isComplete = code.length === PAIRING_CODE_LENGTH;
-
-  function editCode(editedCode: string) {
-    setCode(editedCode.slice(0, PAIRING_CODE_LENGTH));
-    setIsSubmitted(false);
-  }
-
-  /** A whole code, or any input after a refused code, replaces what is there. */
-  function addCharacters(characters: string) {
-    if (characters === '') return;
-    const isReplacing = isSubmitted || characters.length >= PAIRING_CODE_LENGTH;
-    editCode(isReplacing ? characters : code + characters);
-  }
-
-  function submitCode() {
-    if (!isComplete || isPairing) return;
-    setIsSubmitted(true);
-    pair();
-  }
+  const form = usePairingForm();
 
   return (
     <WindowFrame>
@@ -62,10 +34,10 @@ export function PairingScreen({ errorCode }: Pick<CompanionState, 'errorCode'>) 
           <View className="mt-6 w-[322px] selection:bg-transparent">
             <CodeInput
               label={t('codeLabel')}
-              code={code}
-              onInput={addCharacters}
-              onBackspace={() => editCode(code.slice(0, -1))}
-              onSubmit={submitCode}
+              code={form.code}
+              onInput={form.addCharacters}
+              onBackspace={form.deleteLastCharacter}
+              onSubmit={form.submitCode}
             />
           </View>
           <View className="min-h-14 justify-center">
@@ -75,16 +47,16 @@ export function PairingScreen({ errorCode }: Pick<CompanionState, 'errorCode'>) 
               </Text>
             ) : (
               errorCode &&
-              isSubmitted &&
-              !isPairing && <ErrorText>{t(`errors.${getErrorKey(errorCode)}`)}</ErrorText>
+              form.isSubmitted &&
+              !form.isPairing && <ErrorText>{t(`errors.${getErrorKey(errorCode)}`)}</ErrorText>
             )}
           </View>
           <View className="w-[322px]">
             <Button
               label={t('submit')}
-              isDisabled={!isComplete}
-              isLoading={isPairing}
-              onPress={submitCode}
+              isDisabled={!form.isComplete}
+              isLoading={form.isPairing}
+              onPress={form.submitCode}
             />
           </View>
         </View>

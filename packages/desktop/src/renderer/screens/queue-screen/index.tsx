@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { WindowFrame } from '../../components/window-frame';
 import { ConfirmationDialog } from './confirmation-dialog';
-import { TrackChoiceDialog } from './track-choice-dialog';
 import { ProgressFooter, ReviewFooter, SummaryFooter } from './queue-footer';
 import { QueueHeader, SummaryHeader } from './queue-header';
 import { QueueList } from './queue-list';
+import { TrackPickerDialog } from './track-picker-dialog';
 
 /** The review, the execution and the summary: one list, under different headers and footers. */
 export function QueueScreen({ state }: { state: CompanionState }) {
@@ -27,7 +27,7 @@ export function QueueScreen({ state }: { state: CompanionState }) {
       {phase === 'finished' && <SummaryFooter rows={rows} />}
       {isConfirming && <ConfirmationDialog rows={rows} onClose={() => setIsConfirming(false)} />}
       {pickRow?.match.type === 'ambiguous' && (
-        <TrackChoiceDialog
+        <TrackPickerDialog
           row={pickRow}
           match={pickRow.match}
           reservedTrackIds={getReservedTrackIds(rows, pickRow.sentence.id)}

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LoadQueueButton } from '../../components/load-queue-button';
 import { useBridge } from '../../hooks/use-bridge';
 import { useCommand } from '../../hooks/use-command';
-import { joinDetails } from '../../hooks/use-song-text';
+import { joinDetails } from '../../text-format';
 import { countRows, countUndecidedRows } from './row-counts';
 
 interface FooterBarProps {
@@ -90,8 +91,6 @@ export function ProgressFooter({ state: { rows, isStopRequested } }: { state: Co
 
 export function SummaryFooter({ rows }: { rows: QueueRow[] }) {
   const { t } = useTranslation('companion', { keyPrefix: 'summary' });
-  const bridge = useBridge();
-  const [loadQueue, isLoading] = useCommand(() => bridge.loadQueue());
   const deletedCount = countRows(rows, 'deleted');
   const absentCount = countRows(rows, 'not_found');
   const interruptedCount = countRows(rows, 'interrupted');
@@ -105,13 +104,7 @@ export function SummaryFooter({ rows }: { rows: QueueRow[] }) {
 
   return (
     <FooterBar status={status}>
-      <Button
-        size="small"
-        label={t('done')}
-        className="min-w-24"
-        isLoading={isLoading}
-        onPress={loadQueue}
-      />
+      <LoadQueueButton size="small" label={t('done')} className="min-w-24" />
     </FooterBar>
   );
 }

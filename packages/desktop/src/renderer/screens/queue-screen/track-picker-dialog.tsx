@@ -1,75 +1,34 @@
+import type { SongIdentity } from '@regnal/core/songs';
 import {
   listSelections,
   type MacTrack,
   type QueueRow,
   type TrackMatch,
 } from '@regnal/core/warrants';
-import type { SongIdentity } from '@regnal/core/songs';
-import { Button, Pressable, Text } from '@regnal/ui';
+import { Button, Text } from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Dialog } from '../../components/dialog';
 import { useBridge } from '../../hooks/use-bridge';
-import { joinDetails, useSongText } from '../../hooks/use-song-text';
+import { useSongText } from '../../hooks/use-song-text';
+import { joinDetails } from '../../text-format';
+import { TrackOption, TrackText } from './track-option';
 
-function OptionText({ title, details }: { title: string; details: string[] }) {
-  return (
-    <View className="shrink grow">
-      <Text variant="bodyMedium" numberOfLines={2} className="text-left">
-        {title}
-      </Text>
-      {details.map((detail) => (
-        <Text key={detail} variant="caption" color="mutedForeground" numberOfLines={2}>
-          {detail}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-interface OptionProps {
-  title: string;
-  details: string[];
-  isSelected: boolean;
-  isDisabled?: boolean;
-  onSelect(): void;
-}
-
-function Option({ title, details, isSelected, isDisabled = false, onSelect }: OptionProps) {
-  return (
-    <Pressable
-      role="radio"
-      label={[title, ...details].join(', ')}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      className={`flex-row items-center gap-3 rounded-md border bg-overlay px-3.5 py-2.5 ${isSelected ? 'border-accent' : 'border-selected'} ${isDisabled ? 'opacity-60' : ''}`}
-      onPress={onSelect}
-      // React Native Web presses only a button on Space.
-      onKeyDown={({ nativeEvent }) => nativeEvent.key === ' ' && !isDisabled && onSelect()}
-    >
-      <View
-        className={`size-5 rounded-full ${isSelected ? 'border-[6px] border-accent' : 'border border-muted-foreground'}`}
-      />
-      <OptionText title={title} details={details} />
-    </Pressable>
-  );
-}
-
-interface TrackChoiceDialogProps {
+interface TrackPickerDialogProps {
   row: QueueRow;
   match: Extract<TrackMatch, { type: 'ambiguous' }>;
   reservedTrackIds: Set<string>;
   onClose(): void;
 }
 
-export function TrackChoiceDialog({
+export function TrackPickerDialog({
   row,
   match,
   reservedTrackIds,
   onClose,
-}: TrackChoiceDialogProps) {
+}: TrackPickerDialogProps) {
   const { t } = useTranslation('companion', { keyPrefix: 'pick' });
   const { getTitle, getDetails } = useSongText();
   const bridge = useBridge();
@@ -123,7 +82,7 @@ export function TrackChoiceDialog({
       }
     >
       <View className="border-l-2 border-danger pl-3">
-        <OptionText
+        <TrackText
           title={getTitle(sentence)}
           details={[
             describeSong(sentence),
@@ -136,7 +95,7 @@ export function TrackChoiceDialog({
       </Text>
       <View role="radiogroup" aria-label={title} className="gap-2">
         {match.candidates.map((track) => (
-          <Option
+          <TrackOption
             key={track.persistentId}
             title={getTitle(track)}
             details={[describeSong(track), describeOrigin(track)]}
@@ -145,7 +104,7 @@ export function TrackChoiceDialog({
             onSelect={() => setPersistentId(track.persistentId)}
           />
         ))}
-        <Option
+        <TrackOption
           title={t('absent')}
           details={[t('absentDetail')]}
           isSelected={persistentId === null}
