@@ -1,13 +1,18 @@
 import { MacLibraryError, type MacLibraryPort, type MacTrack } from '@regnal/core/warrants';
 
-import { type LibraryControl, MockError, type MockTrack } from '../mock-apple-music';
+import {
+  type LibraryControl,
+  type LibrarySettings,
+  MockError,
+  type MockTrack,
+} from '../mock-apple-music';
 
-function convertTrack({ dateAdded, cloudStatus, ...track }: MockTrack): MacTrack {
-  return {
-    ...track,
-    addedAt: dateAdded,
-    source: cloudStatus === 'uploaded' ? 'upload' : 'catalog',
-  };
+function convertTrack(
+  { dateAdded, cloudStatus, ...track }: MockTrack,
+  { isSyncLibraryEnabled }: LibrarySettings,
+): MacTrack {
+  const cloudSource = cloudStatus === 'uploaded' ? 'upload' : 'catalog';
+  return { ...track, addedAt: dateAdded, source: isSyncLibraryEnabled ? cloudSource : 'local' };
 }
 
 function rethrowError(cause: unknown): never {
@@ -20,12 +25,14 @@ function rethrowError(cause: unknown): never {
 export function createFakeMacLibrary(control: LibraryControl): MacLibraryPort {
   return {
     async listTracks() {
+      const settings = await control.getSettings().catch(rethrowError);
       const tracks = await control.listTracks().catch(rethrowError);
-      return tracks.map(convertTrack);
+      return tracks.map((track) => convertTrack(track, settings));
     },
     async readTrack(persistentId) {
+      const settings = await control.getSettings().catch(rethrowError);
       const track = await control.getTrack(persistentId).catch(rethrowError);
-      return track && convertTrack(track);
+      return track && convertTrack(track, settings);
     },
     async deleteTrack(persistentId) {
       await control.deleteTrack(persistentId).catch(rethrowError);
