@@ -5,6 +5,7 @@ import { systemClock } from '@regnal/core/ports';
 import { type Companion, createCompanion } from '@regnal/core/warrants';
 import { app, dialog, ipcMain, safeStorage, shell } from 'electron';
 
+import text from '../locales/en.json';
 import { createCommandHandlers } from '../shared/command-handlers';
 import { COMMAND_NAMES, STATE_CHANNEL } from '../shared/companion-bridge';
 import { createEncryptedStore, createFileStore, loadInstallationId } from './file-stores';
@@ -69,7 +70,8 @@ async function startApp(): Promise<void> {
 // Two instances would share one journal and one device's claims.
 if (app.requestSingleInstanceLock()) {
   startApp().catch((error: unknown) => {
-    dialog.showErrorBox(app.name, String(error));
+    console.error(error);
+    dialog.showErrorBox(text.startupFailure.title, text.startupFailure.message);
     app.exit(1);
   });
 } else {

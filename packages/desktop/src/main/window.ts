@@ -4,6 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { colors } from '@regnal/ui/tokens';
 import { BrowserWindow, net, protocol, session } from 'electron';
 
+import { DEFAULT_WINDOW_SIZE, MIN_WINDOW_SIZE } from '../shared/window-sizes';
 import { RENDERER_SCHEME, RENDERER_URL, resolveRendererFile } from './renderer-url';
 
 /** Must run before the app is ready. */
@@ -22,10 +23,9 @@ export function createWindow(buildDirectory: string): BrowserWindow {
   session.defaultSession.setPermissionRequestHandler((_contents, _name, respond) => respond(false));
 
   const window = new BrowserWindow({
-    width: 620,
-    height: 640,
-    minWidth: 520,
-    minHeight: 540,
+    ...DEFAULT_WINDOW_SIZE,
+    minWidth: MIN_WINDOW_SIZE.width,
+    minHeight: MIN_WINDOW_SIZE.height,
     titleBarStyle: 'hiddenInset',
     backgroundColor: colors.background,
     webPreferences: {

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 
-import companion from './locales/en.json';
+import companion from '../locales/en.json';
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {
@@ -10,8 +10,10 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
+// Numbers and dates follow the system's locale even where the text falls back to English.
 void i18n.init({
-  lng: 'en',
+  lng: navigator.language,
+  fallbackLng: 'en',
   resources: { en: { companion } },
   initAsync: false,
   // React escapes text itself.

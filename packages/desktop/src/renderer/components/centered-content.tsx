@@ -7,5 +7,5 @@ export function CenteredContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 32, paddingBottom: 48 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 32, paddingBottom: 24 },
 });

@@ -11,7 +11,10 @@ type KeyPress = TextInputKeyPressEvent['nativeEvent'] & { metaKey?: boolean; ctr
 
 interface CodeInputProps {
   label: string;
+  /** The IDs of the elements that a screen reader speaks after `label`. */
+  describedBy: string;
   code: string;
+  isRefused: boolean;
   /** Receives the letters and digits that were typed or pasted, in upper case. */
   onInput(characters: string): void;
   onBackspace(): void;
@@ -19,13 +22,22 @@ interface CodeInputProps {
 }
 
 /** Shows `code` in cells. Input always goes to the end of the code, whichever cell has the focus. */
-export function CodeInput({ label, code, onInput, onBackspace, onSubmit }: CodeInputProps) {
+export function CodeInput({
+  label,
+  describedBy,
+  code,
+  isRefused,
+  onInput,
+  onBackspace,
+  onSubmit,
+}: CodeInputProps) {
   const cells = useRef<OTPTextView>(null);
 
+  // It also runs after a refusal, when the submit button may have taken the focus.
   useEffect(() => {
     // `setValue` focuses the last character's cell, so a trailing space focuses the next free one.
     cells.current?.setValue(`${code} `.slice(0, PAIRING_CODE_LENGTH));
-  }, [code]);
+  }, [code, isRefused]);
 
   function handleKeyPress(event: TextInputKeyPressEvent) {
     const { key, metaKey, ctrlKey }: KeyPress = event.nativeEvent;
@@ -40,6 +52,7 @@ export function CodeInput({ label, code, onInput, onBackspace, onSubmit }: CodeI
     <OTPTextView
       ref={cells}
       aria-label={label}
+      aria-describedby={describedBy}
       inputCount={PAIRING_CODE_LENGTH}
       maxLength={MAX_PASTE_LENGTH}
       keyboardType="default"
@@ -69,6 +82,5 @@ const styles = StyleSheet.create({
     color: colors.primary,
     fontFamily: fonts.semibold,
     fontSize: 32,
-    outlineOffset: -1,
   },
 });

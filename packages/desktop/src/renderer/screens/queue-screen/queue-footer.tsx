@@ -61,7 +61,7 @@ export function ReviewFooter({ rows, onExecute }: { rows: QueueRow[]; onExecute(
 }
 
 export function ProgressFooter({ state: { rows, isStopRequested } }: { state: CompanionState }) {
-  const { t } = useTranslation('companion', { keyPrefix: 'queue' });
+  const { t } = useTranslation('companion', { keyPrefix: 'execution' });
   const bridge = useBridge();
   const totalCount = rows.length - countRows(rows, 'idle');
   const completedCount = totalCount - countRows(rows, 'waiting', 'running');

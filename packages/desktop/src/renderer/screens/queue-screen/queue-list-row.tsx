@@ -39,10 +39,14 @@ export function QueueListRow({ row, isFirst, isReviewing, onChoose }: QueueListR
       {isReviewing && row.match.type === 'ambiguous' ? (
         <Pressable
           label={t('row.chooseLabel', { title, status: badge.text })}
-          className="min-h-touch-target justify-center rounded-sm"
+          className="min-h-touch-target justify-center rounded-full"
           onPress={onChoose}
         >
-          <RowBadge {...badge} />
+          <View
+            className={`rounded-full border px-3 py-1.5 ${row.action ? 'border-selected bg-overlay' : 'border-accent-border bg-accent/10'}`}
+          >
+            <RowBadge {...badge} />
+          </View>
         </Pressable>
       ) : (
         <RowBadge {...badge} />

@@ -11,7 +11,7 @@ interface Badge {
 }
 
 const STATUS_STYLES: Record<RowStatus, Omit<Badge, 'text'>> = {
-  idle: { icon: 'pause', color: 'mutedForeground' },
+  idle: { icon: 'circle', color: 'mutedForeground' },
   waiting: { icon: 'clock', color: 'mutedForeground' },
   running: { icon: null, color: 'foreground' },
   deleted: { icon: 'check', color: 'success' },
@@ -32,17 +32,22 @@ export function getMatchBadge({ match, action }: QueueRow, t: TFunction<'compani
   }
   if (action === null) {
     const text = t('row.choose', { count: match.candidates.length });
-    return { icon: 'alert-triangle', color: 'danger', text };
+    return { icon: 'help-circle', color: 'accent', text };
   }
   return action.type === 'delete'
-    ? { icon: 'check-circle', color: 'accent', text: t('row.picked') }
-    : { icon: 'minus', color: 'accent', text: t('row.pickedAbsent') };
+    ? { icon: 'check-circle', color: 'foreground', text: t('row.picked') }
+    : { icon: 'minus', color: 'foreground', text: t('row.pickedAbsent') };
 }
 
 export function getStatusBadge({ status, action }: QueueRow, t: TFunction<'companion'>): Badge {
-  return status === 'idle' && action === null
-    ? { icon: 'alert-triangle', color: 'danger', text: t('row.undecided') }
-    : { ...STATUS_STYLES[status], text: t(`row.${status}`) };
+  if (status === 'idle' && action === null) {
+    return { icon: 'help-circle', color: 'accent', text: t('row.undecided') };
+  }
+  const isReportingAbsence = status === 'running' && action?.type === 'report_absent';
+  return {
+    ...STATUS_STYLES[status],
+    text: isReportingAbsence ? t('row.runningAbsent') : t(`row.${status}`),
+  };
 }
 
 export function RowBadge({ icon, color, text }: Badge) {
