@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import type { PairingCode } from '@regnal/core';
 import type { MockSong } from '@regnal/dev/mock-apple-music';
 
@@ -23,6 +23,10 @@ export async function seedWarrant(account: TestAccount, songs: MockSong[]): Prom
   await account.sendRequest('POST', '/warrants', { id: randomUUID(), sentenceIds });
 }
 
+export async function createPairingCode(account: TestAccount): Promise<string> {
+  return (await account.sendRequest<PairingCode>('POST', '/pairing')).code;
+}
+
 /** Operates the companion on one Mac, through what a listener sees. */
 export class CompanionDriver {
   constructor(readonly page: Page) {}
@@ -35,6 +39,10 @@ export class CompanionDriver {
     return this.page.getByRole('dialog');
   }
 
+  get codeCells(): Locator {
+    return this.page.getByRole('textbox', { name: /^Pairing code/ });
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }
@@ -44,21 +52,29 @@ export class CompanionDriver {
   }
 
   async submitCode(code: string): Promise<void> {
-    await this.page.getByLabel('Pairing code').first().click();
+    await this.codeCells.first().click();
     await this.page.keyboard.type(code);
     await this.getButton('Pair').click();
   }
 
   /** Pairs with a code from the API. */
   async pair(account: TestAccount): Promise<void> {
-    const { code } = await account.sendRequest<PairingCode>('POST', '/pairing');
-    await this.submitCode(code);
+    await this.submitCode(await createPairingCode(account));
     await expect(this.getButton('Unpair')).toBeVisible();
   }
 
   async startExecution(): Promise<void> {
     await this.getButton('Carry out').click();
     await this.getButton(/^(Delete \d+ songs?|Mark Struck)$/).click();
+  }
+
+  /** Runs `action`, and returns its first request to `url`, which stays unanswered. */
+  async interceptRequest(url: string, action: () => Promise<unknown>): Promise<Route> {
+    const routes: Route[] = [];
+    await this.page.route(url, (route) => void routes.push(route), { times: 1 });
+    await action();
+    await expect.poll(() => routes.length).toBe(1);
+    return routes[0]!;
   }
 
   async executeWarrant(): Promise<void> {
