@@ -1,17 +1,21 @@
-import { colors, Entrance, Text } from '@regnal/ui';
+import { Button, type ButtonProps, colors, Entrance, Text } from '@regnal/ui';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 interface DialogProps {
   title: string;
-  /** Buttons, which stay in view while `children` scroll. */
-  actions: ReactNode;
+  confirmButton: ButtonProps;
+  /** Default: a Cancel button that calls `onClose`. */
+  cancelButton?: ButtonProps;
   /** Called for Escape. */
   onClose(): void;
   children: ReactNode;
 }
 
-export function Dialog({ title, actions, onClose, children }: DialogProps) {
+/** The title and the buttons stay in view while `children` scroll. */
+export function Dialog({ title, confirmButton, cancelButton, onClose, children }: DialogProps) {
+  const { t } = useTranslation('companion');
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <Entrance style={styles.backdrop}>
@@ -26,7 +30,16 @@ export function Dialog({ title, actions, onClose, children }: DialogProps) {
             {title}
           </Text>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-          <View className="flex-row justify-end gap-2.5 px-6 pb-6 pt-4">{actions}</View>
+          <View className="flex-row justify-end gap-2.5 px-6 pb-6 pt-4">
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('common.cancel')}
+              onPress={onClose}
+              {...cancelButton}
+            />
+            <Button size="small" {...confirmButton} />
+          </View>
         </View>
       </Entrance>
     </Modal>

@@ -21,17 +21,7 @@ function UnpairDialog({ onClose }: { onClose(): void }) {
     <Dialog
       title={t('unpair.title')}
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" size="small" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            size="small"
-            label={t('unpair.confirm')}
-            isLoading={isUnpairing}
-            onPress={unpair}
-          />
-        </>
-      }
+      confirmButton={{ label: t('unpair.confirm'), isLoading: isUnpairing, onPress: unpair }}
     >
       <Text color="mutedForeground">{t('unpair.message')}</Text>
       {hasFailed && <NoticeBanner icon="alert-circle" tone="danger" message={t('unpair.failed')} />}

@@ -1,5 +1,5 @@
 import { listSelections, type QueueRow } from '@regnal/core/warrants';
-import { Button, Icon, NoticeBanner, Text } from '@regnal/ui';
+import { Icon, NoticeBanner, Text } from '@regnal/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,19 +31,11 @@ export function ConfirmationDialog({ rows, onClose }: { rows: QueueRow[]; onClos
           : t('confirmation.absentTitle', { count: absentCount })
       }
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" size="small" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            variant={count > 0 ? 'danger' : 'primary'}
-            size="small"
-            label={
-              count > 0 ? t('confirmation.confirm', { count }) : t('confirmation.absentConfirm')
-            }
-            onPress={executeWarrant}
-          />
-        </>
-      }
+      confirmButton={{
+        variant: count > 0 ? 'danger' : 'primary',
+        label: count > 0 ? t('confirmation.confirm', { count }) : t('confirmation.absentConfirm'),
+        onPress: executeWarrant,
+      }}
     >
       {count > 0 && <Text color="mutedForeground">{t('confirmation.message', { count })}</Text>}
       {absentCount > 0 && (

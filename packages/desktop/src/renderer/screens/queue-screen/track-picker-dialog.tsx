@@ -5,7 +5,7 @@ import {
   type QueueRow,
   type TrackMatch,
 } from '@regnal/core/warrants';
-import { Button, Text } from '@regnal/ui';
+import { Text } from '@regnal/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,17 +69,12 @@ export function TrackPickerDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="secondary" size="small" label={t('later')} onPress={clearPick} />
-          <Button
-            size="small"
-            label={t('confirm')}
-            isDisabled={persistentId === undefined}
-            onPress={savePick}
-          />
-        </>
-      }
+      cancelButton={{ label: t('later'), onPress: clearPick }}
+      confirmButton={{
+        label: t('confirm'),
+        isDisabled: persistentId === undefined,
+        onPress: savePick,
+      }}
     >
       <View className="border-l-2 border-danger pl-3">
         <TrackText
