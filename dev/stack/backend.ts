@@ -4,7 +4,8 @@ import { readLibraryFile, startMockServer } from '../mock-apple-music/server';
 import { assertPortsAvailable, assertServerPackagesInstalled } from './prerequisites';
 import { SERVER_DIRECTORY, type StackSettings } from './settings';
 import { SetupError } from './setup-error';
-import { type Supervisor, waitUntilResponding } from './supervisor';
+import type { Supervisor } from './supervisor';
+import { waitUntilResponding } from './wait-until-responding';
 
 async function loadLibrary({ libraryFile, librarySize }: StackSettings): Promise<LibraryOptions> {
   if (!libraryFile) return { songCount: librarySize };

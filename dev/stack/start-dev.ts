@@ -8,7 +8,8 @@ import { createExpoProxy, startAppServers } from './app-servers';
 import { startBackend } from './backend';
 import { buildExpoProcess } from './expo-process';
 import { readSettings, type StackSettings } from './settings';
-import { runSupervised, waitUntilResponding } from './supervisor';
+import { runSupervised } from './supervisor';
+import { waitUntilResponding } from './wait-until-responding';
 
 /** Returns the address at which a phone reaches this computer, or null if none can. */
 function findLanAddress({ host }: StackSettings): string | null {

@@ -5,8 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from './setup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 5_000;
-const STARTUP_TIMEOUT_MS = 180_000;
-const POLL_INTERVAL_MS = 200;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 export interface ProcessOptions {
   command: string;
@@ -17,13 +16,22 @@ export interface ProcessOptions {
   onLine(line: string): void;
 }
 
-/** Ends every child process when one service exits or this process is told to stop. */
+/** npm forwards SIGTERM to the shell that runs its script, and dash exits without passing it on. */
+function onParentExit(listener: () => void): void {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) listener();
+  }, PARENT_POLL_INTERVAL_MS).unref();
+}
+
+/** Ends every child process on a signal, or when one service or the parent process exits. */
 export class Supervisor {
   private readonly children = new Set<ChildProcess>();
   private isStopping = false;
 
   constructor() {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => this.stop(0));
+    onParentExit(() => this.stop(0));
     process.on('exit', () => this.children.forEach((child) => child.kill('SIGKILL')));
   }
 
@@ -74,14 +82,4 @@ export function runSupervised(startStack: (supervisor: Supervisor) => Promise<vo
     console.error(error instanceof SetupError ? error.message : error);
     supervisor.stop(1);
   });
-}
-
-export async function waitUntilResponding(url: string): Promise<void> {
-  const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
-  while (!signal.aborted) {
-    const [request] = await Promise.allSettled([fetch(url, { signal })]);
-    if (request.status === 'fulfilled' && request.value.ok) return;
-    await delay(POLL_INTERVAL_MS);
-  }
-  throw new SetupError(`${url} did not respond within ${STARTUP_TIMEOUT_MS / 1_000} s.`);
 }

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
 import { SERVER_DIRECTORY } from '@regnal/dev/stack/settings';
-import { waitUntilResponding } from '@regnal/dev/stack/supervisor';
+import { waitUntilResponding } from '@regnal/dev/stack/wait-until-responding';
 
 import { findServerPython } from '../support/server-python';
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { expect } from '@playwright/test';
+import { waitUntilResponding } from '@regnal/dev/stack/wait-until-responding';
 
 import { BASE_PORT, URLS } from './environment';
 
@@ -52,7 +52,7 @@ export async function startProductionWeb(): Promise<() => Promise<void>> {
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
-  await expect(() => fetch(PRODUCTION_URL)).toPass({ timeout: 30_000 });
+  await waitUntilResponding(PRODUCTION_URL);
   return async () => {
     server.kill();
     await rm(workingDirectory, { recursive: true });
