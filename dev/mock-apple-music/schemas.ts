@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_SONG_COUNT = 300_000;
+export const MAX_SONG_COUNT = 300_000;
 
 const count = z.int().nonnegative();
 
@@ -48,7 +48,7 @@ export const libraryOptionsSchema = z.strictObject({
 });
 export type LibraryOptions = z.infer<typeof libraryOptionsSchema>;
 
-export const OPERATIONS = [
+const OPERATIONS = [
   'getChangeMarker',
   'listSongs',
   'lookupSongs',

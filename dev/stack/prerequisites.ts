@@ -33,7 +33,7 @@ export async function assertPortsAvailable(host: string, basePort: number): Prom
       throw new SetupError(
         isPortInUse
           ? `Port ${port} is in use: stop the program that uses it, or set DEV_PORT=${basePort + 10}.`
-          : `Cannot listen on ${host}:${port}: check DEV_HOST and DEV_PORT.`,
+          : `Cannot listen on ${host}:${port}: set DEV_PORT to another port.`,
         { cause },
       );
     }

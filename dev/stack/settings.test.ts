@@ -22,6 +22,7 @@ it('accepts an empty library', () => {
 it.each([
   ['DEV_PORT', 'abc'],
   ['DEV_PORT', '70000'],
+  ['DEV_HOST', '192.0.2.1'],
   ['DEV_LIBRARY_SIZE', '-1'],
   ['DEV_LIBRARY_SIZE', '1.5'],
   ['DEV_LIBRARY_FILE', 'missing.json'],

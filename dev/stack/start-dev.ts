@@ -7,13 +7,13 @@ import { getPort, getStackUrls } from '../addresses';
 import { createExpoProxy, startAppServers } from './app-servers';
 import { startBackend } from './backend';
 import { buildExpoProcess } from './expo-process';
-import { readSettings, type StackSettings } from './settings';
+import { ALL_INTERFACES, readSettings, type StackSettings } from './settings';
 import { runSupervised } from './supervisor';
 import { waitUntilResponding } from './wait-until-responding';
 
 /** Returns the address at which a phone reaches this computer, or null if none can. */
 function findLanAddress({ host }: StackSettings): string | null {
-  if (host !== '0.0.0.0') return null;
+  if (host !== ALL_INTERFACES) return null;
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? null;
 }
@@ -58,9 +58,9 @@ runSupervised(async (supervisor) => {
       printQrCode(expoGoLink);
     }
   });
-  supervisor.startService(
-    buildExpoProcess(['start', '--go', '--port', String(expoPort)], settings.basePort),
-  );
+  const expoArgs = ['start', '--go', '--port', String(expoPort)];
+  if (settings.host !== ALL_INTERFACES) expoArgs.push('--localhost');
+  supervisor.startService(buildExpoProcess(expoArgs, settings.basePort));
   await waitUntilResponding(`${expoUrl}/status`);
   await startAppServers(settings, createExpoProxy(expoUrl));
   printAddresses(settings, expoGoUrl);
