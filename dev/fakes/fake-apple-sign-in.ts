@@ -3,7 +3,7 @@ import type { AppleCredential, AppleSignInPort, ClientType } from '@regnal/core'
 import type { DevApiClient } from './dev-api-client';
 
 /** A nonce is single-use, and Apple receives only its SHA-256 hex digest. */
-export type NonceGenerator = () => Promise<{ nonce: string; hashedNonce: string }>;
+type NonceGenerator = () => Promise<{ nonce: string; hashedNonce: string }>;
 
 export interface FakeAppleSignInOptions {
   devApi: Pick<DevApiClient, 'createAppleCredential'>;

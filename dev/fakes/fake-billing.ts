@@ -3,8 +3,7 @@ import { AppError } from '@regnal/core/errors';
 
 import { ListenerSet } from './listener-set';
 
-export const PURCHASE_OUTCOMES = ['success', 'cancelled', 'pending', 'failed'] as const;
-export type FakePurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+export type FakePurchaseOutcome = 'success' | 'cancelled' | 'pending' | 'failed';
 
 const FAKE_PRICE = '$9.99';
 
@@ -76,8 +75,9 @@ export class FakeBilling implements BillingPort {
 
   async finish(transactionId: string): Promise<void> {
     const { entitlement } = await this.storage.readAccount();
-    if (entitlement?.transactionId === transactionId)
+    if (entitlement?.transactionId === transactionId) {
       await this.updateAccount({ isFinished: true });
+    }
   }
 
   subscribe(listener: (transaction: StoreTransaction) => void): Unsubscribe {

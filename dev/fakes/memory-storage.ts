@@ -32,8 +32,6 @@ export class MemoryStorage implements StoragePort {
   readonly writes: StorageWrite[] = [];
   /** Runs before each write. It can throw to fail that write, or call `crash`. */
   onBeforeWrite: ((write: StorageWrite) => void) | null = null;
-  /** While set, `openUserStorage` rejects with it. */
-  openError: Error | null = null;
   private readonly hasLibrary: boolean;
   private crashCount = 0;
 
@@ -47,7 +45,6 @@ export class MemoryStorage implements StoragePort {
   }
 
   async openUserStorage(userId: string): Promise<UserStorage> {
-    if (this.openError) throw this.openError;
     const data = this.users.get(userId) ?? {
       collections: new Map(),
       chunks: new Map(),

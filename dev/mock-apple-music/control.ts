@@ -39,13 +39,12 @@ type LibraryMethods = {
 export interface LibraryControl extends LibraryMethods {
   /** Creates the library, or replaces it with a new one. */
   resetLibrary(options?: LibraryOptions): Promise<void>;
-  deleteLibrary(): Promise<void>;
 }
 
 export function createControl(
   callMethod: (name: string, parameters: unknown[]) => Promise<unknown>,
 ): LibraryControl {
-  const methods = [...LIBRARY_METHODS, 'resetLibrary', 'deleteLibrary'].map((name) => [
+  const methods = [...LIBRARY_METHODS, 'resetLibrary'].map((name) => [
     name,
     (...parameters: unknown[]) => callMethod(name, parameters),
   ]);

@@ -2,6 +2,6 @@
 export * from './client';
 export type { LibraryControl } from './control';
 export { MockAppleMusic } from './mock-apple-music';
-export type { MockLibrary, RequestCounts } from './mock-library';
-export type { Fault, LibraryOptions, LibrarySettings, Operation, SongInput } from './schemas';
+export type { MockLibrary } from './mock-library';
+export type { Fault, LibraryOptions, LibrarySettings, SongInput } from './schemas';
 export * from './types';

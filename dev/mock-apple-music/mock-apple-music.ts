@@ -112,9 +112,9 @@ export class MockAppleMusic {
   callMethod(userToken: string, name: string, parameters: unknown[]): unknown {
     try {
       if (name === 'resetLibrary') {
-        return void this.createLibrary(parameters[0] as LibraryOptions | undefined, userToken);
+        this.createLibrary(parameters[0] as LibraryOptions | undefined, userToken);
+        return undefined;
       }
-      if (name === 'deleteLibrary') return void this.libraries.delete(userToken);
       const method = LIBRARY_METHODS.find((candidate) => candidate === name);
       if (!method) throw new MockError('notFound', `${name} is not a control method.`);
       const library = this.getLibrary(userToken);

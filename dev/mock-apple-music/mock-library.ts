@@ -156,48 +156,29 @@ export class MockLibrary {
     return [...this.playlists.values()];
   }
 
-  listVisiblePlaylists(): MockPlaylist[] {
-    const latestCreatedAt = this.clock.now() - this.settings.playlistVisibilityDelayMs;
-    return this.listPlaylists().filter((playlist) => playlist.createdAt <= latestCreatedAt);
-  }
-
-  /** Names are not unique: a second call makes a second playlist. */
-  insertPlaylist(name: string, description: string): MockPlaylist {
-    this.createdPlaylistCount += 1;
-    const id = `p.${String(this.createdPlaylistCount).padStart(14, '0')}`;
-    const playlist = { id, name, description, createdAt: this.clock.now(), libraryIds: [] };
-    this.playlists.set(id, playlist);
-    return playlist;
-  }
-
   deletePlaylist(playlistId: string): void {
     this.playlists.delete(playlistId);
-  }
-
-  findVisiblePlaylist(playlistId: string): MockPlaylist | undefined {
-    return this.listVisiblePlaylists().find((playlist) => playlist.id === playlistId);
-  }
-
-  /** Drops the IDs that are not in the library. */
-  setPlaylistEntries(playlist: MockPlaylist, libraryIds: readonly string[]): void {
-    playlist.libraryIds = this.getSongs(libraryIds).map((song) => song.libraryId);
   }
 
   // MusicKit on iOS. The edits return false if the playlist is deleted or not visible yet.
 
   findPlaylistIds(name: string): string[] {
     return this.runNativeOperation('listPlaylists', () =>
-      this.listVisiblePlaylists().flatMap((playlist) =>
-        playlist.name === name ? playlist.id : [],
-      ),
+      this.listVisiblePlaylists()
+        .filter((playlist) => playlist.name === name)
+        .map((playlist) => playlist.id),
     );
   }
 
+  /** Names are not unique: a second call makes a second playlist. */
   createPlaylist(name: string, description: string): string {
-    return this.runNativeOperation(
-      'createPlaylist',
-      () => this.insertPlaylist(name, description).id,
-    );
+    return this.runNativeOperation('createPlaylist', () => {
+      this.createdPlaylistCount += 1;
+      const id = `p.${String(this.createdPlaylistCount).padStart(14, '0')}`;
+      const createdAt = this.clock.now();
+      this.playlists.set(id, { id, name, description, createdAt, libraryIds: [] });
+      return id;
+    });
   }
 
   /** Skips the songs that the playlist already has. */
@@ -299,15 +280,23 @@ export class MockLibrary {
     return song;
   }
 
+  private listVisiblePlaylists(): MockPlaylist[] {
+    const latestCreatedAt = this.clock.now() - this.settings.playlistVisibilityDelayMs;
+    return this.listPlaylists().filter((playlist) => playlist.createdAt <= latestCreatedAt);
+  }
+
+  /** Drops the entries that are not in the library. */
   private editPlaylist(
     operation: Operation,
     playlistId: string,
     getEntries: (entries: readonly string[]) => readonly string[],
   ): boolean {
     return this.runNativeOperation(operation, () => {
-      const playlist = this.findVisiblePlaylist(playlistId);
-      if (playlist) this.setPlaylistEntries(playlist, getEntries(playlist.libraryIds));
-      return playlist !== undefined;
+      const playlist = this.listVisiblePlaylists().find(({ id }) => id === playlistId);
+      if (!playlist) return false;
+      const songs = this.getSongs(getEntries(playlist.libraryIds));
+      playlist.libraryIds = songs.map((song) => song.libraryId);
+      return true;
     });
   }
 

@@ -4,10 +4,9 @@ import { z } from 'zod';
 import type { MockLibrary } from './mock-library';
 import type { Operation } from './schemas';
 import type { SongOrder } from './song-collection';
-import { MockError, type MockPlaylist, type MockSong } from './types';
+import type { MockSong } from './types';
 
 const SONGS_PATH = '/v1/me/library/songs';
-const PLAYLISTS_PATH = '/v1/me/library/playlists';
 const MAX_PAGE_SIZE = 100;
 
 const pageSchema = z.object({
@@ -18,12 +17,6 @@ const lookupSchema = z.array(z.string()).max(MAX_PAGE_SIZE);
 const ratingSchema = z.object({
   type: z.literal('rating'),
   attributes: z.object({ value: z.literal([1, -1]) }),
-});
-const playlistSchema = z.object({
-  attributes: z.object({ name: z.string(), description: z.string().default('') }),
-});
-const tracksSchema = z.object({
-  data: z.array(z.object({ id: z.string(), type: z.literal('library-songs') })),
 });
 
 export interface RouteContext {
@@ -38,12 +31,8 @@ export interface Route {
   respond(context: RouteContext): AppleMusicResponse;
 }
 
-export function createErrorResponse(
-  status: number,
-  detail: string,
-  code = `${status}00`,
-): AppleMusicResponse {
-  return { status, body: { errors: [{ status: String(status), code, detail }] } };
+export function createErrorResponse(status: number, detail: string): AppleMusicResponse {
+  return { status, body: { errors: [{ status: String(status), code: `${status}00`, detail }] } };
 }
 
 function serializeSong(song: MockSong, url: URL): object {
@@ -72,22 +61,13 @@ function serializeSong(song: MockSong, url: URL): object {
   };
 }
 
-function serializePlaylist({ id, name, description }: MockPlaylist): object {
-  const attributes = { name, description: { standard: description }, canEdit: true };
-  return { id, type: 'library-playlists', href: `${PLAYLISTS_PATH}/${id}`, attributes };
-}
-
-function createPageResponse<T>(
-  items: readonly T[],
-  url: URL,
-  serialize: (item: T, url: URL) => object,
-): AppleMusicResponse {
+function createPageResponse(songs: readonly MockSong[], url: URL): AppleMusicResponse {
   const { limit, offset } = pageSchema.parse(Object.fromEntries(url.searchParams));
   const nextOffset = offset + limit;
   const body = {
-    data: items.slice(offset, nextOffset).map((item) => serialize(item, url)),
-    meta: { total: items.length },
-    ...(nextOffset < items.length && { next: `${url.pathname}?offset=${nextOffset}` }),
+    data: songs.slice(offset, nextOffset).map((song) => serializeSong(song, url)),
+    meta: { total: songs.length },
+    ...(nextOffset < songs.length && { next: `${url.pathname}?offset=${nextOffset}` }),
   };
   return { status: 200, body };
 }
@@ -103,7 +83,7 @@ function filterSyncedSongs(library: MockLibrary, songs: readonly MockSong[]): re
 function listSongs({ library, url }: RouteContext): AppleMusicResponse {
   const order: SongOrder = url.searchParams.get('sort') === '-dateAdded' ? 'newestFirst' : 'title';
   const songs = filterSyncedSongs(library, library.songs.listSongs(order));
-  return createPageResponse(songs, url, serializeSong);
+  return createPageResponse(songs, url);
 }
 
 function lookupSongs({ library, url }: RouteContext): AppleMusicResponse {
@@ -123,37 +103,7 @@ function deleteRating({ library }: RouteContext, libraryId: string): AppleMusicR
   return { status: 204, body: null };
 }
 
-function listPlaylists({ library, url }: RouteContext): AppleMusicResponse {
-  return createPageResponse(library.listVisiblePlaylists(), url, serializePlaylist);
-}
-
-function createPlaylist({ library, body }: RouteContext): AppleMusicResponse {
-  const { name, description } = playlistSchema.parse(body).attributes;
-  const playlist = library.insertPlaylist(name, description);
-  return { status: 201, body: { data: [serializePlaylist(playlist)] } };
-}
-
-function requirePlaylist(library: MockLibrary, playlistId: string): MockPlaylist {
-  const playlist = library.findVisiblePlaylist(playlistId);
-  if (!playlist) throw new MockError('notFound', `Playlist ${playlistId} does not exist.`);
-  return playlist;
-}
-
-function listTracks({ library, url }: RouteContext, playlistId: string): AppleMusicResponse {
-  const songs = library.getSongs(requirePlaylist(library, playlistId).libraryIds);
-  if (songs.length === 0) return createErrorResponse(404, 'No related resources.', '40403');
-  return createPageResponse(songs, url, serializeSong);
-}
-
-/** Appends even the songs that the playlist already has, as Apple does. */
-function appendTracks({ library, body }: RouteContext, playlistId: string): AppleMusicResponse {
-  const playlist = requirePlaylist(library, playlistId);
-  const libraryIds = tracksSchema.parse(body).data.map(({ id }) => id);
-  library.setPlaylistEntries(playlist, [...playlist.libraryIds, ...libraryIds]);
-  return { status: 204, body: null };
-}
-
-type Responder = (context: RouteContext, resourceId: string) => AppleMusicResponse;
+type Responder = (context: RouteContext, libraryId: string) => AppleMusicResponse;
 
 /** Each pattern is matched against `METHOD /path?query`. The first match wins. */
 const ROUTES: [RegExp, Operation, Responder][] = [
@@ -162,10 +112,6 @@ const ROUTES: [RegExp, Operation, Responder][] = [
   [/^GET \/v1\/me\/library\/songs(?:\?|$)/, 'listSongs', listSongs],
   [/^PUT \/v1\/me\/ratings\/library-songs\/([^/?]+)$/, 'setRating', putRating],
   [/^DELETE \/v1\/me\/ratings\/library-songs\/([^/?]+)$/, 'setRating', deleteRating],
-  [/^GET \/v1\/me\/library\/playlists(?:\?|$)/, 'listPlaylists', listPlaylists],
-  [/^POST \/v1\/me\/library\/playlists$/, 'createPlaylist', createPlaylist],
-  [/^GET \/v1\/me\/library\/playlists\/([^/?]+)\/tracks(?:\?|$)/, 'listPlaylists', listTracks],
-  [/^POST \/v1\/me\/library\/playlists\/([^/?]+)\/tracks$/, 'addPlaylistSongs', appendTracks],
 ];
 
 export function findRoute({ method, path }: AppleMusicRequest): Route | undefined {
