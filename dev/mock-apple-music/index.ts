@@ -1,4 +1,4 @@
-// Nothing here imports Node, so the dev app can bundle it. The HTTP server is in ./server.
+// The dev app bundles this, so it omits ./server and ./library-file, which import Node.
 export * from './client';
 export type { LibraryControl } from './control';
 export { MockAppleMusic } from './mock-apple-music';

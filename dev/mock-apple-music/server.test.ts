@@ -1,26 +1,17 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { createControlClient, createHttpTransport } from './client';
-import { readLibraryFile, startMockServer } from './server';
+import { startMockServer } from './server';
 
 const LIST_SONGS = { method: 'GET', path: '/v1/me/library/songs' };
 
 let server;
-let directory;
 
 beforeAll(async () => {
   server = await startMockServer();
-  directory = await mkdtemp(path.join(tmpdir(), 'regnal-library-'));
 });
 
-afterAll(async () => {
-  await server.close();
-  await rm(directory, { recursive: true });
-});
+afterAll(() => server.close());
 
-async function connect(userToken, options) {
+async function openLibrary(userToken, options) {
   const connection = { baseUrl: server.url, userToken };
   const control = createControlClient(connection);
   await control.resetLibrary(options);
@@ -28,8 +19,8 @@ async function connect(userToken, options) {
 }
 
 test('each user token has its own library', async () => {
-  const first = await connect('first', { songCount: 3 });
-  const second = await connect('second', { songCount: 3 });
+  const first = await openLibrary('first', { songCount: 3 });
+  const second = await openLibrary('second', { songCount: 3 });
 
   await first.control.addSong();
 
@@ -48,14 +39,14 @@ test('a request with no developer token gets 401', async () => {
 });
 
 test('a dropped connection rejects with network_unavailable', async () => {
-  const { control, transport } = await connect('dropped');
+  const { control, transport } = await openLibrary('dropped');
   await control.injectFault({ effect: { type: 'disconnect' } });
 
   await expect(transport(LIST_SONGS)).rejects.toMatchObject({ code: 'network_unavailable' });
 });
 
 test('an artwork URL serves an image of the requested size', async () => {
-  const { transport } = await connect('artwork');
+  const { transport } = await openLibrary('artwork');
   const { url } = (await transport(LIST_SONGS)).body.data[0].attributes.artwork;
 
   const response = await fetch(url.replace('{w}x{h}', '96x96'));
@@ -65,7 +56,7 @@ test('an artwork URL serves an image of the requested size', async () => {
 });
 
 test('an invalid setting is refused by name', async () => {
-  const { control } = await connect('invalid');
+  const { control } = await openLibrary('invalid');
 
   await expect(control.updateSettings({ latencyMs: -1 })).rejects.toMatchObject({
     code: 'invalidRequest',
@@ -73,17 +64,12 @@ test('an invalid setting is refused by name', async () => {
   });
 });
 
-test('a library file is read with its IDs', async () => {
-  const songs = [{ libraryId: 'i.a', title: 'Été', durationMs: 1_000 }];
-  const filePath = path.join(directory, 'valid.json');
-  await writeFile(filePath, JSON.stringify(songs));
+test('a control request without an array of parameters gets 400', async () => {
+  const response = await fetch(`${server.url}/control/default/getSongCount`, { method: 'POST' });
 
-  expect(await readLibraryFile(filePath)).toEqual(songs);
+  expect(response.status).toBe(400);
 });
 
-test('an invalid library file is refused with the field at fault', async () => {
-  const filePath = path.join(directory, 'invalid.json');
-  await writeFile(filePath, '[{"title": "No duration"}]');
-
-  await expect(readLibraryFile(filePath)).rejects.toThrow('[0].durationMs');
+test('the root serves the control page', async () => {
+  expect(await (await fetch(server.url)).text()).toContain('<title>Mock Apple Music</title>');
 });

@@ -1,6 +1,7 @@
 import { getPort, getStackUrls } from '../addresses';
 import type { LibraryOptions } from '../mock-apple-music';
-import { readLibraryFile, startMockServer } from '../mock-apple-music/server';
+import { readLibraryFile } from '../mock-apple-music/library-file';
+import { startMockServer } from '../mock-apple-music/server';
 import { assertPortsAvailable, assertServerPackagesInstalled } from './prerequisites';
 import { SERVER_DIRECTORY, type StackSettings } from './settings';
 import { SetupError } from './setup-error';

@@ -12,6 +12,7 @@ let hasActionFailed = false;
 async function callControl(name, ...parameters) {
   const response = await fetch(`/control/${encodeURIComponent(userToken)}/${name}`, {
     method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(parameters),
   });
   const body = await response.json();
@@ -84,14 +85,16 @@ function createSongRow(song, rating, downloadedIds) {
   return row;
 }
 
+function formatSongsNote(songCount) {
+  if (songCount === 0) return 'No songs match.';
+  if (songCount < MAX_ROW_COUNT) return '';
+  return `Showing the first ${MAX_ROW_COUNT}. Search to find others.`;
+}
+
 function drawSongs(songs, ratings, downloadedIds) {
   const rows = songs.map((song) => createSongRow(song, ratings[song.libraryId], downloadedIds));
   getElement('songs').replaceChildren(...rows);
-  const notes = {
-    0: 'No songs match.',
-    [MAX_ROW_COUNT]: `Showing the first ${MAX_ROW_COUNT}. Search to find others.`,
-  };
-  getElement('songs-note').textContent = notes[songs.length];
+  getElement('songs-note').textContent = formatSongsNote(songs.length);
 }
 
 function createPlaylistBlock({ id, name, songs }) {
@@ -155,8 +158,9 @@ async function refreshPage() {
     const [songCount, requestCounts, settings, ratings, playlists, faults] = await Promise.all(
       names.map((name) => callControl(name)),
     );
-    for (const playlist of playlists)
+    for (const playlist of playlists) {
       playlist.songs = await callControl('getSongs', playlist.libraryIds);
+    }
 
     getElement('summary').textContent =
       `${songCount.toLocaleString()} songs · ${requestCounts.total.toLocaleString()} requests`;
@@ -181,7 +185,7 @@ function readField(field) {
   return field.value;
 }
 
-function handleSubmit(formId, action) {
+function setSubmitAction(formId, action) {
   getElement(formId).onsubmit = (event) => {
     event.preventDefault();
     runAction(() => action(event.target.elements));
@@ -199,7 +203,7 @@ getElement('add-song').onclick = () =>
 getElement('settings').onchange = ({ target }) =>
   runAction(() => callControl('updateSettings', { [target.name]: readField(target) }));
 
-handleSubmit('fault', ({ operation, effect, count }) => {
+setSubmitAction('fault', ({ operation, effect, count }) => {
   const status = Number(effect.value);
   return callControl('injectFault', {
     operation: operation.value || undefined,
@@ -207,7 +211,7 @@ handleSubmit('fault', ({ operation, effect, count }) => {
     effect: status ? { type: 'status', status } : { type: effect.value },
   });
 });
-handleSubmit('reset', ({ songCount, seed }) =>
+setSubmitAction('reset', ({ songCount, seed }) =>
   callControl('resetLibrary', { songCount: readField(songCount), seed: readField(seed) }),
 );
 
