@@ -54,7 +54,9 @@ export class LibraryHarness {
       clock,
       getReignSongCount: () => this.reignSongCount,
       listUnavailableLibraryIds: async () => this.unavailableLibraryIds,
-      applyCompleteScan: async (libraryIds) => void this.appliedScans.push(libraryIds),
+      applyCompleteScan: async (libraryIds) => {
+        this.appliedScans.push(libraryIds);
+      },
     });
     await service.load();
     return { service, appleMusic, userStorage };

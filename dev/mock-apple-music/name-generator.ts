@@ -65,7 +65,7 @@ const ARTIST_PATTERNS: Pattern[] = [
   (pick) => `${pick(NOUNS)} ${pick(['Club', 'Choir', 'Society', 'Quartet', 'Motel'])}`,
 ];
 
-/** Invents names. No title is returned twice, so a test can tell songs apart by title. */
+/** Generates names. No title is returned twice, so a test can tell songs apart by title. */
 export class NameGenerator {
   private readonly usedTitles = new Set<string>();
 

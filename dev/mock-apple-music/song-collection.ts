@@ -3,7 +3,8 @@ import type { MockSong } from './types';
 export type SongOrder = 'title' | 'newestFirst';
 
 function compareText(first: string, second: string): number {
-  return first < second ? -1 : Number(first > second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** The songs of one library, with cached sort orders so that a page costs the same at any size. */

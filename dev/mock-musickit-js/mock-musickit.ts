@@ -7,6 +7,8 @@ import type {
   PlaybackStateName,
 } from '@regnal/mobile/src/services/musickit-js/musickit-types';
 
+import { ACCOUNT_PATH } from './account-resource';
+
 const API_URL = 'https://api.music.apple.com';
 const USER_TOKEN_KEY = 'music.mock.media-user-token';
 const TIME_EVENT_INTERVAL_MS = 500;
@@ -123,9 +125,7 @@ class MockMusicKitInstance implements MusicKitInstance {
   async setQueue({ song, startTime }: { song: string; startTime: number }): Promise<void> {
     const [{ data }, { meta }] = await Promise.all([
       this.fetchResource<{ data: SongResource[] }>(`/v1/me/library/songs?ids=${song}`),
-      this.fetchResource<{ meta: { subscription: { active: boolean } } }>(
-        '/v1/me/account?meta=subscription',
-      ),
+      this.fetchResource<{ meta: { subscription: { active: boolean } } }>(ACCOUNT_PATH),
     ]);
     if (data.length === 0) throw new MockMKError('NOT_FOUND');
     await this.stop();

@@ -25,8 +25,9 @@ export class MockWebView {
     this.unloadPage();
     const receiveInPage = startPlayerPage(this.harness.environment, (message) =>
       queueMicrotask(() => {
-        if (this.receiveInPage === receiveInPage)
+        if (this.receiveInPage === receiveInPage) {
           this.postToApp(message, this.page.options.pageUrl);
+        }
       }),
     );
     this.receiveInPage = receiveInPage;

@@ -68,7 +68,7 @@ export class MusicKitHarness {
       music,
       advanceTime: (durationMs) => this.clock.advance(durationMs),
       failSong: (libraryId) => this.musicKit.songFaults.set(libraryId, 'MEDIA_KEY'),
-      endSubscription: () => void this.library.updateSettings({ canPlay: false }),
+      endSubscription: () => this.library.updateSettings({ canPlay: false }),
       disconnectNetwork: () => (this.isOnline = false),
     };
   }

@@ -1,2 +1,3 @@
 export * from './scripted-server';
+export * from './sentence-factory';
 export * from './test-phone';

@@ -70,18 +70,20 @@ export class ScriptedServer {
     this.requests.push(request);
 
     const refusal = this.refusals.get(route);
-    if (!refusal)
-      return buildResponse(config, 200, this.responses.get(route) ?? this.answer(request));
+    if (!refusal) {
+      return buildResponse(config, 200, this.responses.get(route) ?? this.handleRequest(request));
+    }
     const response = buildResponse(config, refusal.status, { code: refusal.code, detail: '' });
     throw new AxiosError(refusal.code, 'ERR_BAD_REQUEST', config, null, response);
   };
 
-  private answer({ route, body }: RecordedRequest): unknown {
+  private handleRequest({ route, body }: RecordedRequest): unknown {
     if (route === 'GET /state') return this.takeState();
     if (route === 'POST /auth/verify') return { token: 'token', account: this.account };
     if (route !== 'PUT /reign') return body;
     this.storeReign(String(body.id), Number(body.number));
-    return { reignId: body.id, cursor: ++this.cursor, hasRemoteChanges: false };
+    this.cursor += 1;
+    return { reignId: body.id, cursor: this.cursor, hasRemoteChanges: false };
   }
 
   private takeState(): State {

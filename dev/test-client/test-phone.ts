@@ -6,7 +6,7 @@ import {
   type SentenceStoreState,
   type SongDetails,
 } from '@regnal/core';
-import type { Sentence, State } from '@regnal/core/api';
+import type { State } from '@regnal/core/api';
 import { yieldToEventLoop } from '@regnal/core/async';
 
 import {
@@ -21,6 +21,7 @@ import {
 import { MockAppleMusic, type MockLibrary } from '../mock-apple-music';
 import { ScriptedServer } from './scripted-server';
 
+/** More turns of the event loop than any operation on a small library yields. */
 const SETTLE_TASK_COUNT = 15;
 
 /** The real client on fake ports, with a scripted server. */
@@ -124,7 +125,7 @@ export class TestPhone {
 
   /** Returns the library IDs of the skipped songs. */
   async skipSongs(count: number): Promise<string[]> {
-    const libraryIds = [];
+    const libraryIds: string[] = [];
     for (let index = 0; index < count; index++) {
       libraryIds.push(this.playbackState.libraryId ?? '');
       await this.client.playback.skip();
@@ -155,29 +156,4 @@ export async function createTestPhone(songCount = 50): Promise<TestPhone> {
   await phone.launch();
   await phone.signIn();
   return phone;
-}
-
-export function buildSentence(fields: Partial<Sentence> = {}): Sentence {
-  const time = '2027-01-01T12:00:00.000Z';
-  return {
-    id: 'sentence-1',
-    libraryId: 'i.song',
-    title: 'Title',
-    artist: 'Artist',
-    album: 'Album',
-    durationMs: 200_000,
-    trackNumber: 1,
-    discNumber: 1,
-    artworkUrl: null,
-    sentencedAt: time,
-    stateChangedAt: time,
-    state: 'awaiting',
-    reignNumber: 1,
-    hasDuplicate: false,
-    sentInWarrantAt: null,
-    revokedInReignNumber: null,
-    claimedAt: null,
-    isPlaylistUpdated: true,
-    ...fields,
-  };
 }

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { MOBILE_DIRECTORY, runExpoCommand } from './expo-cli';
-import { listFiles } from './files';
+import { listFiles, readText } from './files';
 
 /** A file that each bundle must contain, which shows that the right entry point was exported. */
 const REQUIRED_SOURCES = {
@@ -31,15 +30,15 @@ export function findDevSources(sources: readonly string[]): string[] {
 
 /** Exports the production bundles into `outputDirectory`, and checks what each was built from. */
 export function checkBundles(outputDirectory: string): void {
-  const parameters = ['export', '--source-maps', '--output-dir', outputDirectory];
+  const args = ['export', '--source-maps', '--output-dir', outputDirectory];
   // Hermes has no bytecode compiler for Linux on Arm.
-  if (process.platform === 'linux' && process.arch === 'arm64') parameters.push('--no-bytecode');
-  runExpoCommand('expo', parameters, MOBILE_DIRECTORY);
+  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
+  runExpoCommand('expo', args, MOBILE_DIRECTORY);
 
   for (const [platform, requiredSource] of Object.entries(REQUIRED_SOURCES)) {
     const mapPaths = listFiles(path.join(outputDirectory, '_expo/static/js', platform), '.map');
     const sources = mapPaths.flatMap((mapPath) =>
-      listSources(JSON.parse(readFileSync(mapPath, 'utf8')) as SourceMap),
+      listSources(JSON.parse(readText(mapPath)) as SourceMap),
     );
     assert(sources.includes(requiredSource), `The ${platform} bundle lacks ${requiredSource}`);
     assert.deepEqual(findDevSources(sources), [], `The ${platform} bundle contains dev code`);

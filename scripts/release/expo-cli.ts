@@ -14,8 +14,8 @@ export const CHECK_SETTINGS = {
 };
 
 /** Runs one of Expo's installed commands without the network, and returns its standard output. */
-export function runExpoCommand(command: string, parameters: string[], directory: string): string {
-  return execFileSync(path.join(ROOT_DIRECTORY, 'node_modules/.bin', command), parameters, {
+export function runExpoCommand(command: string, args: string[], directory: string): string {
+  return execFileSync(path.join(ROOT_DIRECTORY, 'node_modules/.bin', command), args, {
     cwd: directory,
     encoding: 'utf8',
     timeout: COMMAND_TIMEOUT_MS,

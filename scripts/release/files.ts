@@ -1,5 +1,9 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
+export function readText(...pathSegments: string[]): string {
+  return readFileSync(path.join(...pathSegments), 'utf8');
+}
 
 export function listFiles(directory: string, extension: string): string[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
 
 import { CHECK_SETTINGS, MOBILE_DIRECTORY, ROOT_DIRECTORY, runExpoCommand } from './expo-cli';
+import { readText } from './files';
 
 const LINK_HOSTNAME = new URL(CHECK_SETTINGS.EXPO_PUBLIC_WEB_APP_URL).hostname;
 const GENERATED_DIRECTORIES = ['ios', 'android', 'dist', 'node_modules', '.expo'];
@@ -19,15 +20,14 @@ export function checkPrebuild(scratchDirectory: string): void {
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(appDirectory, 'node_modules'));
   runExpoCommand('expo', ['prebuild', '--no-install'], appDirectory);
 
-  const readText = (filePath: string) => readFileSync(path.join(appDirectory, filePath), 'utf8');
-  checkIosProject(readText);
+  checkIosProject(appDirectory);
   checkAutolinking(appDirectory);
-  checkAndroidProject(readText);
+  checkAndroidProject(appDirectory);
   console.log('prebuild: plist, entitlements, privacy manifest, autolinking and Android manifest');
 }
 
-function checkIosProject(readText: (filePath: string) => string): void {
-  const info = plist.parse(readText('ios/Regnal/Info.plist'));
+function checkIosProject(appDirectory: string): void {
+  const info = plist.parse(readText(appDirectory, 'ios/Regnal/Info.plist'));
   assert.equal(info.CFBundleDisplayName, 'Regnal');
   assert.match(info.NSAppleMusicUsageDescription, /Apple Music/);
   assert.deepEqual(info.UIBackgroundModes, ['audio']);
@@ -36,26 +36,26 @@ function checkIosProject(readText: (filePath: string) => string): void {
 
   // The comparison is exact, because an entitlement that the App ID lacks breaks signing.
   assert.deepEqual(
-    { ...plist.parse(readText('ios/Regnal/Regnal.entitlements')) },
+    { ...plist.parse(readText(appDirectory, 'ios/Regnal/Regnal.entitlements')) },
     {
       'com.apple.developer.applesignin': ['Default'],
       'com.apple.developer.associated-domains': [`applinks:${LINK_HOSTNAME}`],
     },
   );
 
-  const privacy = plist.parse(readText('ios/Regnal/PrivacyInfo.xcprivacy'));
+  const privacy = plist.parse(readText(appDirectory, 'ios/Regnal/PrivacyInfo.xcprivacy'));
   assert.equal(privacy.NSPrivacyTracking, false);
   assert(privacy.NSPrivacyCollectedDataTypes.length > 0, 'No collected data is declared');
 
-  const project = readText('ios/Regnal.xcodeproj/project.pbxproj');
+  const project = readText(appDirectory, 'ios/Regnal.xcodeproj/project.pbxproj');
   assert(project.includes(CHECK_SETTINGS.APPLE_BUNDLE_ID), 'APPLE_BUNDLE_ID is not applied');
   assert(project.includes('IPHONEOS_DEPLOYMENT_TARGET = 16.4;'), 'The target is not iOS 16.4');
 }
 
 function checkAutolinking(appDirectory: string): void {
-  const parameters = ['resolve', '--platform', 'apple', '--json'];
+  const args = ['resolve', '--platform', 'apple', '--json'];
   const { modules } = JSON.parse(
-    runExpoCommand('expo-modules-autolinking', parameters, appDirectory),
+    runExpoCommand('expo-modules-autolinking', args, appDirectory),
   ) as { modules: { pods: { podName: string }[]; modules: { class: string }[] }[] };
 
   for (const podName of ['RegnalMusic', 'RegnalStore']) {
@@ -65,8 +65,11 @@ function checkAutolinking(appDirectory: string): void {
   }
 }
 
-function checkAndroidProject(readText: (filePath: string) => string): void {
-  assert.match(readText('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=\d+$/m);
-  const manifest = readText('android/app/src/main/AndroidManifest.xml');
+function checkAndroidProject(appDirectory: string): void {
+  assert.match(
+    readText(appDirectory, 'android/gradle.properties'),
+    /^AsyncStorage_db_size_in_MB=\d+$/m,
+  );
+  const manifest = readText(appDirectory, 'android/app/src/main/AndroidManifest.xml');
   assert(manifest.includes(`android:host="${LINK_HOSTNAME}"`), 'No App Link for the sign-in link');
 }

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import swiftLanguage from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
 import { MOBILE_DIRECTORY } from './expo-cli';
-import { listFiles } from './files';
+import { listFiles, readText } from './files';
 
 registerDynamicLanguage({ swift: swiftLanguage });
 
@@ -25,7 +24,7 @@ export function checkSwiftSyntax(): void {
   const filePaths = listFiles(path.join(MOBILE_DIRECTORY, 'modules'), '.swift');
   assert(filePaths.length > 0, 'No Swift file was found');
   const errorLocations = filePaths.flatMap((filePath) =>
-    findSyntaxErrorLines(readFileSync(filePath, 'utf8')).map((line) => `${filePath}:${line}`),
+    findSyntaxErrorLines(readText(filePath)).map((line) => `${filePath}:${line}`),
   );
   assert.deepEqual(errorLocations, [], `Swift syntax errors:\n${errorLocations.join('\n')}`);
   console.log(`Swift: ${filePaths.length} files parse`);
