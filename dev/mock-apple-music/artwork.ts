@@ -1,4 +1,4 @@
-import { SeededRandom } from './seeded-random';
+import { SeededRandom } from '../fakes/seeded-random';
 
 /** From darkest to lightest. */
 type Palette = readonly [string, string, string, string, string];

@@ -1,4 +1,4 @@
-import type { SeededRandom } from './seeded-random';
+import type { SeededRandom } from '../fakes/seeded-random';
 
 function splitList(text: string): string[] {
   return text.split(',').map((item) => item.trim());
@@ -83,7 +83,7 @@ export class NameGenerator {
     let title = this.fillPattern(TITLE_PATTERNS);
     while (this.usedTitles.has(title)) {
       title = this.fillPattern(TITLE_PATTERNS);
-      if (this.random.getFraction() < 0.15) title += ` (${this.random.pickItem(VERSIONS)})`;
+      if (this.random.getBoolean(0.15)) title += ` (${this.random.pickItem(VERSIONS)})`;
     }
     this.usedTitles.add(title);
     return title;

@@ -1,6 +1,6 @@
+import { SeededRandom } from '../fakes/seeded-random';
 import { NameGenerator } from './name-generator';
 import type { SongInput } from './schemas';
-import { hashText, SeededRandom } from './seeded-random';
 import type { CloudStatus, MockSong } from './types';
 
 const ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -10,6 +10,15 @@ const CLOUD_STATUSES: CloudStatus[] = [
   'matched',
   'uploaded',
 ];
+
+/** FNV-1a: a 32-bit hash of `text`. */
+function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
 
 /** Generates songs album by album. The same `seed` gives the same sequence. */
 export class SongFactory {
@@ -57,10 +66,10 @@ export class SongFactory {
   /** Half of the albums are in the library with one song only, as in a real one. */
   private generateAlbum(): SongInput[] {
     const { random, names } = this;
-    if (random.getFraction() < 0.7) this.artist = names.generateArtist();
+    if (random.getBoolean(0.7)) this.artist = names.generateArtist();
     const album = names.generateAlbum();
     const cloudStatus = random.pickItem(CLOUD_STATUSES);
-    const length = random.getFraction() < 0.5 ? 1 : random.getInteger(2, random.getInteger(3, 14));
+    const length = random.getBoolean(0.5) ? 1 : random.getInteger(2, random.getInteger(3, 14));
     return Array.from({ length }, (_, index) => ({
       title: names.generateTitle(),
       artist: this.artist,
@@ -74,7 +83,7 @@ export class SongFactory {
 
   private generateDurationMs(): number {
     const { random } = this;
-    if (random.getFraction() < 0.06) return random.getInteger(45_000, 720_000);
+    if (random.getBoolean(0.06)) return random.getInteger(45_000, 720_000);
     return random.getInteger(60_000, 170_000) + random.getInteger(60_000, 170_000);
   }
 }

@@ -21,7 +21,7 @@ import {
 import { MockAppleMusic, type MockLibrary } from '../mock-apple-music';
 import { ScriptedServer } from './scripted-server';
 
-/** More turns of the event loop than any operation on a small library yields. */
+/** The number of turns of the event loop that `settle` waits for. */
 const SETTLE_TASK_COUNT = 15;
 
 /** The real client on fake ports, with a scripted server. */

@@ -9,6 +9,7 @@ import {
   type ClockPort,
   type RegnalApp,
   type RegnalClient,
+  type SongDetails,
 } from '@regnal/core';
 import { createApiClient, getState, type State } from '@regnal/core/api';
 import {
@@ -33,15 +34,15 @@ const fastClock: ClockPort = {
   startTimer: (delayMs, callback) => systemClock.startTimer(delayMs / 10, callback),
 };
 
-/** One listener, with a phone that writes without pause and a browser that only follows. */
+/** One listener, with a phone that writes continuously and a browser that only reads. */
 export class LoadAccount {
   /** The writes that the server answered with success, such as `consumed i.abc`. */
   readonly acknowledgedWrites = new Set<string>();
-  /** What the listener did, in the same form. */
-  readonly listenerWrites = new Set<string>();
+  /** The writes that the listener's actions should cause, in the same form. */
+  readonly expectedWrites = new Set<string>();
   /** Logged errors, and server errors other than 503. */
   readonly errors: unknown[] = [];
-  /** While true, no new request gets through, so that a retry cannot replace a lost write. */
+  /** While true, every new request fails, so that a retry cannot replace a lost write. */
   isIsolated = false;
   private readonly appleMusic = new MockAppleMusic();
   private readonly phoneApp: RegnalApp;
@@ -76,17 +77,17 @@ export class LoadAccount {
     }
   }
 
-  /** Alternates between banishing a song, and pardoning and skipping one. */
+  /** Consumes songs until `signal` aborts, with a sentence and a pardon in turn. */
   async generateLoad(signal: AbortSignal): Promise<void> {
-    const { playback, sentences, sync } = this.phone;
-    for (let isBanishing = true; !signal.aborted; await delay(ACTION_INTERVAL_MS)) {
+    const { playback, sync } = this.phone;
+    let decisionCount = 0;
+    while (!signal.aborted) {
       const { song } = playback.store.getState();
-      if (!song || sync.store.getState().unsentChangeCount >= MAX_UNSENT_CHANGE_COUNT) continue;
-      if (isBanishing) await sentences.createSentence(song);
-      else await sentences.createPardon(song).then(playback.skip);
-      this.listenerWrites.add(`${isBanishing ? 'sentence' : 'pardon'} ${song.libraryId}`);
-      this.listenerWrites.add(`consumed ${song.libraryId}`);
-      isBanishing = !isBanishing;
+      if (song && sync.store.getState().unsentChangeCount < MAX_UNSENT_CHANGE_COUNT) {
+        await this.consumeSong(song, decisionCount % 2 === 0 ? 'sentence' : 'pardon');
+        decisionCount += 1;
+      }
+      await delay(ACTION_INTERVAL_MS);
     }
   }
 
@@ -97,6 +98,18 @@ export class LoadAccount {
 
   async stop(): Promise<void> {
     await Promise.all([this.phoneApp.stop(), this.browserApp.stop()]);
+  }
+
+  private async consumeSong(song: SongDetails, decision: 'sentence' | 'pardon'): Promise<void> {
+    const { playback, sentences } = this.phone;
+    if (decision === 'sentence') {
+      await sentences.createSentence(song);
+    } else {
+      await sentences.createPardon(song);
+      await playback.skip();
+    }
+    this.expectedWrites.add(`${decision} ${song.libraryId}`);
+    this.expectedWrites.add(`consumed ${song.libraryId}`);
   }
 
   private createApp(clientType: ClientType): RegnalApp {

@@ -45,22 +45,26 @@ function countWrites({ reign, sentences }: RegnalClient): number {
 
 /** The browser learns of the writes only through `/updates`, so its socket must have recovered. */
 async function checkRecovery(account: LoadAccount): Promise<void> {
-  const { browser, listenerWrites } = account;
-  await waitUntil('the browser has every write', () => countWrites(browser) >= listenerWrites.size);
-  assert.deepEqual(await account.readStoredWrites(), listenerWrites);
+  const { browser, expectedWrites } = account;
+  await waitUntil('the browser has every write', () => countWrites(browser) >= expectedWrites.size);
+  assert.deepEqual(await account.readStoredWrites(), expectedWrites);
   assert.deepEqual(account.errors, []);
 }
 
-async function runOutages(cluster: ScratchCluster, server: ServerProcess, accounts: LoadAccount[]) {
-  const killServer = { begin: () => server.kill(), end: () => server.start() };
-  const crashDatabase = {
+async function runOutages(
+  cluster: ScratchCluster,
+  server: ServerProcess,
+  accounts: LoadAccount[],
+): Promise<void> {
+  const serverOutage = { begin: () => server.kill(), end: () => server.start() };
+  const databaseOutage = {
     begin: () => cluster.crash(),
     end: () => cluster.start().then(() => server.waitUntilHealthy()),
   };
-  for (const outage of [crashDatabase, killServer, crashDatabase, killServer]) {
+  for (const outage of [databaseOutage, serverOutage, databaseOutage, serverOutage]) {
     await waitForNewWrites(accounts);
     await outage.begin();
-    await waitUntil('each phone notices the outage', () =>
+    await waitUntil('each phone reports the server as unreachable', () =>
       accounts.every(({ phone }) => phone.sync.store.getState().status === 'unreachable'),
     );
     for (const account of accounts) account.isIsolated = true;
@@ -89,8 +93,8 @@ async function runOutageTest(): Promise<void> {
       runOutages(cluster, server, accounts).finally(() => loadController.abort()),
     ]);
     for (const account of accounts) await checkRecovery(account);
-    const writeCount = accounts.reduce((sum, account) => sum + account.listenerWrites.size, 0);
-    console.log(`All ${writeCount} writes outlasted the outages.\n1 passed, 0 failed`);
+    const writeCount = accounts.reduce((sum, account) => sum + account.expectedWrites.size, 0);
+    console.log(`All ${writeCount} writes are stored.\n1 passed, 0 failed`);
   } catch (error) {
     console.error(server.output, error);
     console.log('0 passed, 1 failed');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { PLAYLIST_NAMES, type RegnalClient } from '@regnal/core';
-import type { State } from '@regnal/core/api';
+import type { Sentence, State } from '@regnal/core/api';
 
 import { ListenerActions, openActions } from './listener-actions';
 import type { ListenerDevice } from './listener-device';
@@ -32,9 +32,6 @@ export async function checkConvergence(simulation: Simulation): Promise<void> {
 
 async function endFaults(simulation: Simulation): Promise<void> {
   const { world, devices, phones, mac, mainPhone } = simulation;
-  const forEachDevice = async (act: (actions: ListenerActions) => Promise<unknown>) => {
-    for (const device of devices) await act(await requireActions(simulation, device));
-  };
   world.logAction('faults end');
   world.library.clearFaults();
   mac.link.faultRate = 0;
@@ -44,24 +41,36 @@ async function endFaults(simulation: Simulation): Promise<void> {
     device.setOnline(true);
   }
   await world.scheduler.advance(15_000);
-  await forEachDevice((actions) => actions.pause());
-  if (world.rollChance(0.5)) await forEachDevice((actions) => actions.purchase(0));
+  await runOnEachDevice(simulation, (actions) => actions.pause());
+  if (world.random.getBoolean(0.5))
+    await runOnEachDevice(simulation, (actions) => actions.buyUnlock(0));
   if (mac.isPaired) await openQueue(simulation);
   mac.process?.kill();
   await world.scheduler.advance(RECOVERY_TIME_MS);
 
-  await forEachDevice((actions) => actions.resolveFailedChanges(0));
+  await runOnEachDevice(simulation, (actions) => actions.resolveFailedChanges(0));
   if (simulation.hasUnscannedEdits) {
-    await (await requireActions(simulation, mainPhone)).scanLibrary();
+    const actions = await requireActions(simulation, mainPhone);
+    await actions.scanLibrary();
   }
   // A phone looks for library changes when it returns to the foreground, if a scan is due.
   for (const phone of phones) await phone.lockScreen();
   await world.scheduler.advance(MIN_SCAN_INTERVAL_MS);
-  await forEachDevice(() => Promise.resolve());
+  for (const device of devices) await requireActions(simulation, device);
   await world.scheduler.advance(RECOVERY_TIME_MS);
 }
 
-async function requireActions(simulation: Simulation, device: ListenerDevice) {
+async function runOnEachDevice(
+  simulation: Simulation,
+  act: (actions: ListenerActions) => Promise<void>,
+): Promise<void> {
+  for (const device of simulation.devices) await act(await requireActions(simulation, device));
+}
+
+async function requireActions(
+  simulation: Simulation,
+  device: ListenerDevice,
+): Promise<ListenerActions> {
   // A suspended phone learns that its session has expired only after it is unlocked.
   await device.openApp();
   await simulation.world.scheduler.advance(1_000);
@@ -81,7 +90,7 @@ function listSongIds(rows: readonly { libraryId: string }[]): string[] {
 
 function checkAppleMusic(world: World, { sentences, pardons }: State): void {
   const { library } = world;
-  const isInLibrary = ({ libraryId }: { libraryId: string }) =>
+  const isInLibrary = ({ libraryId }: { libraryId: string }): boolean =>
     library.getSongs([libraryId]).length > 0;
   const awaitingRows = sentences.filter(({ state }) => state === 'awaiting');
   const expectedIds = {
@@ -104,32 +113,45 @@ function checkAppleMusic(world: World, { sentences, pardons }: State): void {
   }
 }
 
+function formatRows(
+  rows: readonly Pick<Sentence, 'id' | 'libraryId' | 'state' | 'sentInWarrantAt'>[],
+): string[] {
+  return rows.map((row) => `${row.libraryId} ${row.state} ${row.sentInWarrantAt} ${row.id}`).sort();
+}
+
 function checkClient(world: World, device: ListenerDevice, state: State): void {
   const client = requireClient(device);
-  const check = (subject: string, actual: unknown, expected: unknown): void =>
+  const checkValue = (subject: string, actual: unknown, expected: unknown): void =>
     world.checkEqual(actual, expected, `${subject} on ${device.name}`);
-  const formatRows = (rows: State['sentences'] | typeof sentenceState.sentences): string[] =>
-    rows.map((row) => `${row.libraryId} ${row.state} ${row.sentInWarrantAt} ${row.id}`).sort();
 
   const sentenceState = client.sentences.store.getState();
   const { current, pastReigns } = client.reign.store.getState();
   const sync = client.sync.store.getState();
-  const standingPardons = state.pardons.filter(({ isDeleted }) => !isDeleted);
-  check('Unlock', client.account.store.getState().account.isUnlocked, state.account.isUnlocked);
-  check('Sync status', [sync.status, sync.unsentChangeCount], ['upToDate', 0]);
-  check('Register', formatRows(sentenceState.sentences), formatRows(state.sentences));
-  check('Pardons', [...sentenceState.pardons.keys()].sort(), listSongIds(standingPardons));
-  check('Pending songs', [...sentenceState.pendingLibraryIds], []);
-  check('Pending playlist writes', [...client.playlistStore.getState().writeStatuses], []);
+  const activePardons = state.pardons.filter(({ isDeleted }) => !isDeleted);
+  checkValue(
+    'Unlock',
+    client.account.store.getState().account.isUnlocked,
+    state.account.isUnlocked,
+  );
+  checkValue('Sync status', [sync.status, sync.unsentChangeCount], ['upToDate', 0]);
+  checkValue('Sentences', formatRows(sentenceState.sentences), formatRows(state.sentences));
+  checkValue('Pardons', [...sentenceState.pardons.keys()].sort(), listSongIds(activePardons));
+  checkValue('Pending songs', [...sentenceState.pendingLibraryIds], []);
+  checkValue('Pending playlist writes', [...client.playlistStore.getState().writeStatuses], []);
   if (!canUploadReign(device, state)) return;
 
   const position = state.reign?.consumedEntryIds.length;
-  const totalEntryCount = position && position + listUnplayedSongIds(world, state).length;
-  check('Reign number', current?.number, state.reign?.number);
-  check('Reign end', Boolean(current?.endedAt), Boolean(state.reign?.endedAt));
-  check('Position', current?.position, position);
-  if (position) check('Total', current?.totalEntryCount, totalEntryCount);
-  check('Past reigns', pastReigns, state.pastReigns);
+  checkValue('Reign number', current?.number, state.reign?.number);
+  checkValue('Reign end', Boolean(current?.endedAt), Boolean(state.reign?.endedAt));
+  checkValue('Position', current?.position, position);
+  if (position) {
+    checkValue(
+      'Total',
+      current?.totalEntryCount,
+      position + listUnplayedSongIds(world, state).length,
+    );
+  }
+  checkValue('Past reigns', pastReigns, state.pastReigns);
 }
 
 /** After a refund, a browser keeps its unsent plays, and a phone the next reign that it began. */
@@ -138,19 +160,19 @@ function canUploadReign(device: ListenerDevice, { account }: State): boolean {
   return account.isUnlocked || (device.clientType === 'phone' && reignErrorCode === null);
 }
 
-/** Derives the songs that the reign still owes from the library, the register and the plays. */
+/** Derives the reign's unplayed songs from the library, the sentences and the plays. */
 function listUnplayedSongIds(world: World, { reign, sentences }: State): string[] {
   if (!reign || reign.endedAt) return [];
   return listSongIds(world.library.listSongs()).filter((songId) => {
     const rows = sentences.filter(({ libraryId }) => libraryId === songId);
-    const revocationCount = rows.filter((r) => r.revokedInReignNumber === reign.number).length;
+    const revocationCount = rows.filter((row) => row.revokedInReignNumber === reign.number).length;
     const entryId = revocationCount === 0 ? songId : `${songId}#${revocationCount}`;
     const isBanished = rows.some(({ state }) => state !== 'spared');
     return world.isPlayable(songId) && !isBanished && !reign.consumedEntryIds.includes(entryId);
   });
 }
 
-/** Cuts each device off from the server, and skips to the end of its reign, or of the next one. */
+/** Disconnects each device from the server, and skips to the end of its reign, or of the next one. */
 async function checkRemainingSongs(simulation: Simulation, state: State): Promise<void> {
   const { world, network, devices } = simulation;
   const { reign, account } = state;

@@ -13,22 +13,23 @@ interface Decision {
   type: DecisionType;
   /** The songs of a warrant, or the one song of another decision. */
   songIds: string[];
-  /** How many requests the server had answered when the listener decided. */
-  answerIndex: number;
+  /** The index in `deliveries` of the first request after the decision. */
+  deliveryIndex: number;
   isAcknowledged: boolean;
 }
 
-interface Answer {
+/** A request for a decision that the server has handled. */
+interface Delivery {
   deviceName: string;
   type: DecisionType;
   songIds: (string | undefined)[];
   isRefused: boolean;
 }
 
-/** Judges the register: each decision reaches the server, and the Mac deletes only what it may. */
+/** Checks that each decision reaches the server, and that the Mac deletes only what it may. */
 export class DecisionOracle {
   private readonly decisions: Decision[] = [];
-  private readonly answers: Answer[] = [];
+  private readonly deliveries: Delivery[] = [];
   private readonly songIdsBySentenceId = new Map<string, string>();
   private readonly sparedSentenceIds = new Set<string>();
   private readonly deletedSentenceIds = new Set<string>();
@@ -39,7 +40,7 @@ export class DecisionOracle {
     devices: readonly ListenerDevice[],
     mac: MacDevice,
   ) {
-    network.on('handled', (exchange) => this.recordAnswer(exchange));
+    network.on('handled', (exchange) => this.recordDelivery(exchange));
     mac.on('trackDeleted', (deletion) => this.checkDeletion(deletion));
     for (const device of devices) {
       device.on('clientOpened', (client) =>
@@ -59,15 +60,18 @@ export class DecisionOracle {
     songIds: string[],
     decide: () => Promise<boolean>,
   ): Promise<void> {
-    const answerIndex = this.answers.length;
-    this.decisions.push({ device, type, songIds, answerIndex, isAcknowledged: await decide() });
+    const deliveryIndex = this.deliveries.length;
+    this.decisions.push({ device, type, songIds, deliveryIndex, isAcknowledged: await decide() });
   }
 
   checkFinalState(state: State): void {
     for (const decision of this.decisions.filter(({ isAcknowledged }) => isAcknowledged)) {
       for (const songId of decision.songIds) {
         const description = `${decision.device.name}, ${decision.type} ${songId}`;
-        this.world.check(this.isDelivered(decision, songId), `Lost decision: ${description}`);
+        this.world.checkInvariant(
+          this.isDelivered(decision, songId),
+          `Lost decision: ${description}`,
+        );
       }
     }
     for (const songId of new Set(this.decisions.flatMap(({ songIds }) => songIds))) {
@@ -75,39 +79,40 @@ export class DecisionOracle {
     }
     for (const sentence of state.sentences) {
       const isDecided = this.hasDecision('createSentence', sentence.libraryId);
-      this.world.check(isDecided, `Sentence without a decision: ${sentence.libraryId}`);
+      this.world.checkInvariant(isDecided, `Sentence without a decision: ${sentence.libraryId}`);
       if (sentence.state !== 'spared') continue;
       const isRevoked = this.hasDecision('revokeSentence', sentence.libraryId);
-      this.world.check(isRevoked, `Spared without a decision: ${sentence.libraryId}`);
+      this.world.checkInvariant(isRevoked, `Spared without a decision: ${sentence.libraryId}`);
     }
   }
 
-  private isDelivered({ device, type, answerIndex }: Decision, songId: string): boolean {
-    const songAnswers = this.answers.filter((answer) => answer.songIds.includes(songId));
-    const isSentenceAnswer = (answer: Answer): boolean => answer.type === 'createSentence';
-    const isAnswered = this.answers
-      .slice(answerIndex)
+  private isDelivered({ device, type, deliveryIndex }: Decision, songId: string): boolean {
+    const isSent = this.deliveries
+      .slice(deliveryIndex)
       .some(
-        (answer) =>
-          answer.deviceName === device.name &&
-          answer.type === type &&
-          answer.songIds.includes(songId),
+        (delivery) =>
+          delivery.deviceName === device.name &&
+          delivery.type === type &&
+          delivery.songIds.includes(songId),
       );
+    const sentenceDeliveries = this.deliveries.filter(
+      (delivery) => delivery.type === 'createSentence' && delivery.songIds.includes(songId),
+    );
     switch (type) {
       case 'createSentence':
         // Another device's sentence can arrive between the tap and its effect.
-        return isAnswered || songAnswers.some((a) => isSentenceAnswer(a) && isOther(a, device));
+        return isSent || sentenceDeliveries.some(({ deviceName }) => deviceName !== device.name);
       case 'revokeSentence':
         // A refused sentence is withdrawn on the device.
-        return isAnswered || songAnswers.some((a) => isSentenceAnswer(a) && a.isRefused);
+        return isSent || sentenceDeliveries.some(({ isRefused }) => isRefused);
       case 'submitWarrant':
-        return isAnswered || this.hasDecision('revokeSentence', songId);
+        return isSent || this.hasDecision('revokeSentence', songId);
       default:
-        return isAnswered;
+        return isSent;
     }
   }
 
-  /** If one device made every decision on a song, and none failed, its last one stands. */
+  /** If one device made every decision on a song, and none failed, its last one is the final state. */
   private checkUncontestedSong(songId: string, { sentences, pardons }: State): void {
     const decisions = this.decisions.filter(
       ({ type, songIds }) => type !== 'submitWarrant' && songIds.includes(songId),
@@ -116,7 +121,7 @@ export class DecisionOracle {
     const isUncontested =
       decisions.every(
         ({ device, isAcknowledged }) => isAcknowledged && device === lastDecision?.device,
-      ) && !this.answers.some(({ songIds, isRefused }) => isRefused && songIds.includes(songId));
+      ) && !this.deliveries.some(({ songIds, isRefused }) => isRefused && songIds.includes(songId));
     if (!lastDecision || !isUncontested) return;
     this.world.checkEqual(
       {
@@ -135,25 +140,26 @@ export class DecisionOracle {
     return this.decisions.some((other) => other.type === type && other.songIds.includes(songId));
   }
 
-  private recordAnswer({ link, request, response }: Exchange): void {
+  private recordDelivery({ link, request, response }: Exchange): void {
     if (response.status === 401) return;
-    const record = (type: DecisionType, songIds: Answer['songIds']): void => {
+    const addDelivery = (type: DecisionType, songIds: Delivery['songIds']): void => {
       const isRefused = response.status >= 400;
-      this.answers.push({ deviceName: link.name, type, songIds, isRefused });
+      this.deliveries.push({ deviceName: link.name, type, songIds, isRefused });
     };
-    const getSongId = (sentenceId: string) => this.songIdsBySentenceId.get(sentenceId);
+    const getSongId = (sentenceId: string): string | undefined =>
+      this.songIdsBySentenceId.get(sentenceId);
     const [, collection, id = '', action] = request.path.split('/');
     if (request.path === '/sentences') {
       const sentence = request.body as SentenceCreate;
       this.songIdsBySentenceId.set(sentence.id, sentence.libraryId);
-      record('createSentence', [sentence.libraryId]);
+      addDelivery('createSentence', [sentence.libraryId]);
     } else if (request.path === '/warrants') {
       const { sentenceIds } = request.body as { sentenceIds: string[] };
-      record('submitWarrant', sentenceIds.map(getSongId));
+      addDelivery('submitWarrant', sentenceIds.map(getSongId));
     } else if (action === 'revocation') {
-      record('revokeSentence', [getSongId(id)]);
+      addDelivery('revokeSentence', [getSongId(id)]);
     } else if (collection === 'pardons') {
-      record(request.method === 'PUT' ? 'createPardon' : 'deletePardon', [id]);
+      addDelivery(request.method === 'PUT' ? 'createPardon' : 'deletePardon', [id]);
     }
   }
 
@@ -164,7 +170,10 @@ export class DecisionOracle {
 
   private checkDeletion({ libraryId, sentence, isPicked }: Deletion): void {
     const isAllowed = isPicked || sentence?.libraryId === libraryId;
-    this.world.check(isAllowed, `Wrong track deleted: ${libraryId} for ${sentence?.libraryId}`);
+    this.world.checkInvariant(
+      isAllowed,
+      `Wrong track deleted: ${libraryId} for ${sentence?.libraryId}`,
+    );
     if (!sentence) return;
     this.deletedSentenceIds.add(sentence.id);
     this.checkNotSparedAndDeleted(sentence.id);
@@ -173,10 +182,9 @@ export class DecisionOracle {
   private checkNotSparedAndDeleted(sentenceId: string): void {
     const isBoth =
       this.sparedSentenceIds.has(sentenceId) && this.deletedSentenceIds.has(sentenceId);
-    this.world.check(!isBoth, `Spared and deleted: ${this.songIdsBySentenceId.get(sentenceId)}`);
+    this.world.checkInvariant(
+      !isBoth,
+      `Spared and deleted: ${this.songIdsBySentenceId.get(sentenceId)}`,
+    );
   }
-}
-
-function isOther({ deviceName }: Answer, device: ListenerDevice): boolean {
-  return deviceName !== device.name;
 }

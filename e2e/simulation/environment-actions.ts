@@ -12,14 +12,14 @@ const APPLE_FAULT_EFFECTS: Fault['effect'][] = [
   { type: 'disconnect' },
   { type: 'lostResponse' },
 ];
-/** Deletions by hand stop here, because an empty library has no reign to check. */
+/** `editLibrary` deletes no song at this count, because an empty library has no reign to check. */
 const MIN_SONG_COUNT = 4;
 
 export function toggleConnection({ world, network }: Simulation, device: ListenerDevice): void {
   if (!device.link.isConnected) {
     world.logAction(`${device.name} reconnects`);
     device.setOnline(true);
-  } else if (world.rollChance(0.5)) {
+  } else if (world.random.getBoolean(0.5)) {
     world.logAction(`${device.name} goes offline`);
     device.setOnline(false);
   } else {
@@ -51,7 +51,11 @@ export async function lockScreen({ world }: Simulation, device: ListenerDevice):
   world.logAction(`${device.name} locks`);
   await device.lockScreen();
   await world.scheduler.advance(world.random.getInteger(0, 2 * MINUTE_MS));
-  if (device.process.isAlive && device.player?.upcomingItems.length && world.rollChance(0.3)) {
+  if (
+    device.process.isAlive &&
+    device.player?.upcomingItems.length &&
+    world.random.getBoolean(0.3)
+  ) {
     world.logAction(`${device.name} skips on the lock screen`);
     device.player.pressRemoteNext();
   }
@@ -62,7 +66,7 @@ export function skewClock({ world }: Simulation, device: ListenerDevice): void {
   world.logAction(`${device.name} has a clock skew of ${device.clockSkewMs} ms`);
 }
 
-export async function wait({ world }: Simulation): Promise<void> {
+export async function advanceTime({ world }: Simulation): Promise<void> {
   const durationMs = world.random.getInteger(5_000, 90_000);
   world.logAction(`wait ${durationMs} ms`);
   await world.scheduler.advance(durationMs);
@@ -104,8 +108,10 @@ export function editLibrary(simulation: Simulation): void {
   const banishedIds = devices.flatMap(({ client }) => [
     ...(client?.sentences.store.getState().banishedLibraryIds ?? []),
   ]);
-  const banishedSong = world.rollChance(0.5) && world.pickItem(library.getSongs(banishedIds));
-  const song = banishedSong || world.pickItem(library.listSongs());
+  const banishedSong = random.getBoolean(0.5)
+    ? world.pickItem(library.getSongs(banishedIds))
+    : null;
+  const song = banishedSong ?? world.pickItem(library.listSongs());
   const edit = random.pickItem(['add', 'duplicate', 'delete', 'delete', 'withdraw'] as const);
   simulation.hasUnscannedEdits = true;
 

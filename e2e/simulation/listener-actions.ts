@@ -1,4 +1,4 @@
-import type { RegnalClient, SongDetails } from '@regnal/core';
+import type { RegnalClient, SentenceStoreState, SongDetails } from '@regnal/core';
 
 import type { DecisionType } from './decision-oracle';
 import type { ListenerDevice } from './listener-device';
@@ -14,12 +14,12 @@ export class ListenerActions {
 
   async play(): Promise<void> {
     if (await this.beginNextReign()) return;
-    this.log('plays');
+    this.logAction('plays');
     await this.device.completeAction(this.client.playback.play());
   }
 
   async pause(): Promise<void> {
-    this.log('pauses');
+    this.logAction('pauses');
     await this.device.completeAction(this.client.playback.pause());
   }
 
@@ -28,7 +28,7 @@ export class ListenerActions {
     const { device, client } = this;
     const { libraryId } = client.playback.store.getState();
     if (libraryId === null || device.client !== client) return false;
-    this.log(`skips ${libraryId}`);
+    this.logAction(`skips ${libraryId}`);
     return this.simulation.plays.observeSkip(device, client, () =>
       device.completeAction(client.playback.skip()),
     );
@@ -37,14 +37,16 @@ export class ListenerActions {
   async skipSongs(maxCount: number): Promise<void> {
     if (await this.beginNextReign()) return;
     const { random, scheduler } = this.simulation.world;
-    for (let count = random.getInteger(1, maxCount); count > 0 && (await this.skip()); count--) {
+    const skipCount = random.getInteger(1, maxCount);
+    for (let index = 0; index < skipCount; index++) {
+      if (!(await this.skip())) return;
       await scheduler.advance(random.getInteger(0, 300));
     }
   }
 
   async beginNextReign(): Promise<boolean> {
     if (!this.client.reign.store.getState().current?.endedAt) return false;
-    this.log('begins the next reign');
+    this.logAction('begins the next reign');
     await this.device.completeAction(this.client.reign.beginNextReign());
     return true;
   }
@@ -55,8 +57,9 @@ export class ListenerActions {
     if (!song || this.sentenceState.banishedLibraryIds.has(song.libraryId)) return;
     simulation.plays.permanentSongIds.delete(song.libraryId);
     const isCurrent = client.playback.store.getState().libraryId === song.libraryId;
-    await this.decide('createSentence', [song.libraryId], () => {
-      const createSentence = () => device.completeAction(client.sentences.createSentence(song));
+    await this.runDecision('createSentence', [song.libraryId], () => {
+      const createSentence = (): Promise<boolean> =>
+        device.completeAction(client.sentences.createSentence(song));
       return isCurrent
         ? simulation.plays.observeSkip(device, client, createSentence)
         : createSentence();
@@ -64,11 +67,12 @@ export class ListenerActions {
   }
 
   async revokeSentence(): Promise<void> {
-    const row = this.simulation.world.pickItem(
-      this.sentenceState.sentences.filter((r) => r.state === 'awaiting' && !r.isRevocationPending),
+    const revocableRows = this.sentenceState.sentences.filter(
+      ({ state, isRevocationPending }) => state === 'awaiting' && !isRevocationPending,
     );
+    const row = this.simulation.world.pickItem(revocableRows);
     if (!row) return;
-    await this.decide('revokeSentence', [row.libraryId], () =>
+    await this.runDecision('revokeSentence', [row.libraryId], () =>
       this.device.completeAction(this.client.sentences.revokeSentence(row.id)),
     );
   }
@@ -78,7 +82,7 @@ export class ListenerActions {
     const song = await this.pickSong();
     if (!song || this.sentenceState.banishedLibraryIds.has(song.libraryId)) return;
     const isPardoned = this.sentenceState.pardons.has(song.libraryId);
-    await this.decide(isPardoned ? 'deletePardon' : 'createPardon', [song.libraryId], () =>
+    await this.runDecision(isPardoned ? 'deletePardon' : 'createPardon', [song.libraryId], () =>
       this.device.completeAction(
         isPardoned ? sentences.deletePardon(song.libraryId) : sentences.createPardon(song),
       ),
@@ -91,19 +95,19 @@ export class ListenerActions {
     const rows = sentences.filter(({ id }) => unsentSentenceIds.includes(id));
     if (rows.length === 0) return false;
     const songIds = rows.map(({ libraryId }) => libraryId);
-    await this.decide('submitWarrant', songIds, () =>
+    await this.runDecision('submitWarrant', songIds, () =>
       this.device.completeAction(this.client.sentences.submitWarrant()),
     );
     return true;
   }
 
-  /** Retries each refused change with probability `retryChance`, and dismisses the others. */
-  async resolveFailedChanges(retryChance: number): Promise<void> {
+  /** Retries each refused change with probability `retryProbability`, and dismisses the others. */
+  async resolveFailedChanges(retryProbability: number): Promise<void> {
     const { sentences } = this.client;
     for (const { id, type, errorCode } of this.sentenceState.failedChanges) {
       if (this.device.client !== this.client) return;
-      const isRetry = this.simulation.world.rollChance(retryChance);
-      this.log(`${isRetry ? 'retries' : 'dismisses'} ${type} (${errorCode})`);
+      const isRetry = this.simulation.world.random.getBoolean(retryProbability);
+      this.logAction(`${isRetry ? 'retries' : 'dismisses'} ${type} (${errorCode})`);
       await this.device.completeAction(
         isRetry ? sentences.retryChange(id) : sentences.dismissChange(id),
       );
@@ -113,27 +117,28 @@ export class ListenerActions {
   async scanLibrary(): Promise<void> {
     const { device, simulation } = this;
     const { library } = this.client;
-    const isIdle = (): boolean => library.store.getState().scan.type === 'idle';
-    const hasWaited = library.store.getState().scan.type === 'scanning';
     if (device.clientType !== 'phone') return;
-    this.log('scans');
+    // A scan that is already running may have read the library before the latest edit.
+    const wasScanning = library.store.getState().scan.type === 'scanning';
+    this.logAction('scans');
     let isCompleted = await device.completeAction(library.scanLibrary());
     if (isCompleted && library.store.getState().scan.type === 'needsConfirmation') {
       isCompleted = await device.completeAction(library.resolveScanConfirmation(true));
     }
-    if (isCompleted && isIdle() && !hasWaited && device.client === this.client) {
+    const isIdle = library.store.getState().scan.type === 'idle';
+    if (isCompleted && isIdle && !wasScanning && device.client === this.client) {
       simulation.hasUnscannedEdits = false;
     }
   }
 
-  /** The purchase is forged with probability `forgeryChance`. */
-  async purchase(forgeryChance: number): Promise<void> {
+  /** The purchase is forged with probability `forgeryProbability`. */
+  async buyUnlock(forgeryProbability: number): Promise<void> {
     const { device, simulation } = this;
     const { purchases } = this.client;
     if (!purchases || device !== simulation.mainPhone || simulation.unlock.isPaid) return;
-    device.isForgingTransactions = simulation.world.rollChance(forgeryChance);
+    device.isForgingTransactions = simulation.world.random.getBoolean(forgeryProbability);
     simulation.unlock.isPaid = !device.isForgingTransactions;
-    this.log(device.isForgingTransactions ? 'forges a purchase' : 'purchases');
+    this.logAction(device.isForgingTransactions ? 'forges a purchase' : 'purchases');
     await device.completeAction(purchases.buy());
     if (device.isForgingTransactions) await device.billing?.revokeEntitlement();
   }
@@ -145,7 +150,7 @@ export class ListenerActions {
     return (await this.device.completeAction(request)) ? (await request).code : null;
   }
 
-  private get sentenceState() {
+  private get sentenceState(): SentenceStoreState {
     return this.client.sentences.store.getState();
   }
 
@@ -154,18 +159,22 @@ export class ListenerActions {
     const { client, device } = this;
     const { world } = this.simulation;
     const { song } = client.playback.store.getState();
-    if (song && world.rollChance(0.6)) return song;
+    if (song && world.random.getBoolean(0.6)) return song;
     const request = client.reign.listRecentLibraryIds().then((ids) => ids.slice(0, 4));
     if (!(await device.completeAction(request))) return undefined;
     return world.pickItem(world.library.getSongs(await request).map(toSongDetails));
   }
 
-  private decide(type: DecisionType, songIds: string[], decide: () => Promise<boolean>) {
-    this.log(`${type} ${songIds.join(' ')}`);
+  private runDecision(
+    type: DecisionType,
+    songIds: string[],
+    decide: () => Promise<boolean>,
+  ): Promise<void> {
+    this.logAction(`${type} ${songIds.join(' ')}`);
     return this.simulation.decisions.observeDecision(this.device, type, songIds, decide);
   }
 
-  private log(text: string): void {
+  private logAction(text: string): void {
     this.simulation.world.logAction(`${this.device.name} ${text}`);
   }
 }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 
 import {
@@ -19,6 +20,7 @@ import {
   type FakePlayer,
 } from '@regnal/dev/fakes';
 
+import { formatError } from './log-format';
 import type { Link, Network } from './network';
 import { observePlayer } from './observed-player';
 import { SimulatedProcess } from './simulated-process';
@@ -41,9 +43,10 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
   clockSkewMs = 0;
   /** While set, the App Store of this device returns transactions with an altered payload. */
   isForgingTransactions = false;
-  process!: SimulatedProcess;
+  /** The latest process. Null before the first launch. */
+  process: SimulatedProcess | null = null;
   player: FakePlayer | null = null;
-  private app!: RegnalApp;
+  private app: RegnalApp | null = null;
   private devicePort = new FakeDevice();
   private readonly storage: MemoryStorage;
   private readonly sessionStore = new MemorySessionStore();
@@ -64,7 +67,7 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
 
   /** Null while the app is not running or not signed in. */
   get client(): RegnalClient | null {
-    const state = this.process?.isAlive ? this.app.store.getState() : null;
+    const state = this.process?.isAlive ? this.app?.store.getState() : null;
     return state?.phase === 'signedIn' ? state.client : null;
   }
 
@@ -72,24 +75,30 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
     return this.devicePort.isOnline;
   }
 
+  requireProcess(): SimulatedProcess {
+    assert(this.process, `${this.name} has not been launched.`);
+    return this.process;
+  }
+
   /** Launches, unlocks and signs in, as needed. Returns null if that fails. */
   async openApp(): Promise<RegnalClient | null> {
     if (!this.process?.isAlive) await this.launch();
-    if (this.process.isSuspended) {
+    const process = this.requireProcess();
+    if (process.isSuspended) {
       this.world.logAction(`${this.name} unlocks`);
-      this.process.resume();
+      process.resume();
       this.devicePort.setForeground(true);
       await this.world.scheduler.advance(this.world.random.getInteger(100, 1_000));
     }
-    if (this.process.isAlive && !this.client) await this.signIn();
+    if (process.isAlive && !this.client) await this.signIn();
     return this.client;
   }
 
-  /** The player plays on, and JavaScript stops. */
+  /** Playback continues, and JavaScript is suspended. */
   async lockScreen(): Promise<void> {
     this.devicePort.setForeground(false);
     await this.world.scheduler.advance(this.world.random.getInteger(200, MAX_BACKGROUND_TIME_MS));
-    this.process.suspend();
+    this.requireProcess().suspend();
   }
 
   setOnline(isOnline: boolean): void {
@@ -100,7 +109,7 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
   /** Resolves to false if `task` rejected with an `AppError`, or the process exited first. */
   async completeAction(task: Promise<unknown>): Promise<boolean> {
     try {
-      return await this.process.completeTask(task);
+      return await this.requireProcess().completeTask(task);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       this.world.logAction(`${this.name} shows ${error.code}`);
@@ -126,7 +135,9 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
       getRandomBytes: createSeededRandomBytes(world.random.getInteger(0, 2 ** 31)),
       device: {
         subscribeToConnectivity: (listener) =>
-          devicePort.subscribeToConnectivity((value) => process.deliver(() => listener(value))),
+          devicePort.subscribeToConnectivity((value) =>
+            process.dispatchCallback(() => listener(value)),
+          ),
         subscribeToForeground: (listener) => devicePort.subscribeToForeground(listener),
       },
       storage: this.createStoragePort(process),
@@ -136,7 +147,10 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
       appleSignIn: null,
       logError: (error) => {
         const isExpected = error instanceof AppError && !/^(storage_|unexpected)/.test(error.code);
-        world.check(isExpected || !process.isAlive, `${this.name} logged ${formatError(error)}`);
+        world.checkInvariant(
+          isExpected || !process.isAlive,
+          `${this.name} logged ${formatError(error)}`,
+        );
       },
     });
     this.app.store.subscribe((state) => {
@@ -150,6 +164,7 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
     const { api, email, scheduler, random } = this.world;
     this.world.logAction(`${this.name} signs in`);
     const token = await api.callDevRoute<string>('/simulation/link-token', { email });
+    assert(this.app, `${this.name} has not been launched.`);
     await this.completeAction(this.app.verifySignInLink(token));
     await scheduler.advance(random.getInteger(100, 1_000));
   }
@@ -182,10 +197,24 @@ export class ListenerDevice extends EventEmitter<DeviceEvents> {
     });
     this.player = music.player;
     const player = observePlayer(music.player, process, {
-      onStart: (entryId) => process.isAlive && this.emit('entryStarted', entryId),
-      onPlayed: (entryId) => process.isAlive && this.emit('entryPlayed', entryId),
+      onStart: (entryId) => {
+        if (process.isAlive) this.emit('entryStarted', entryId);
+      },
+      onPlayed: (entryId) => {
+        if (process.isAlive) this.emit('entryPlayed', entryId);
+      },
     });
-    return Object.create(music, { player: { value: player } }) as MusicPort;
+    return {
+      player,
+      playlists: music.playlists,
+      sendRequest: music.sendRequest,
+      getAuthorization: () => music.getAuthorization(),
+      requestAuthorization: () => music.requestAuthorization(),
+      getSubscription: () => music.getSubscription(),
+      subscribeToSubscription: (listener) => music.subscribeToSubscription(listener),
+      listDownloadedLibraryIds: () => music.listDownloadedLibraryIds(),
+      dispose: () => music.dispose(),
+    };
   }
 
   private signTransaction(transactionId: string, appAccountToken: string): Promise<string> {
@@ -205,9 +234,4 @@ function alterPayload(signedTransaction: string): string {
   const claims = JSON.parse(Buffer.from(payload, 'base64url').toString()) as object;
   const alteredClaims = JSON.stringify({ ...claims, originalTransactionId: '1' });
   return [header, Buffer.from(alteredClaims).toString('base64url'), signature].join('.');
-}
-
-export function formatError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return `${error.stack}${error.cause ? `\nCause: ${formatError(error.cause)}` : ''}`;
 }

@@ -11,7 +11,8 @@ export async function openQueue(simulation: Simulation): Promise<void> {
   if (mac.isPaired) {
     await process.completeTask(companion.loadQueue());
   } else {
-    const code = await (await openActions(simulation, mainPhone))?.createPairingCode();
+    const actions = await openActions(simulation, mainPhone);
+    const code = await actions?.createPairingCode();
     if (code) await process.completeTask(companion.pair(code));
   }
   if (companion.store.getState().rows.length === 0) process.kill();
@@ -24,15 +25,15 @@ export async function executeQueue(simulation: Simulation): Promise<void> {
   if (!companion || !process?.isAlive) return;
 
   for (const { sentence, match } of companion.store.getState().rows) {
-    if (match.type !== 'ambiguous' || world.rollChance(0.2)) continue;
+    if (match.type !== 'ambiguous' || world.random.getBoolean(0.2)) continue;
     const [song] = world.library.getSongs([sentence.libraryId]);
     const persistentId = song?.persistentId ?? null;
     mac.pickedTrackIds.set(sentence.id, persistentId);
     await process.completeTask(companion.pickTrack({ sentenceId: sentence.id, persistentId }));
   }
-  const musicAppFault = world.rollChance(0.1) ? 'reverted' : 'none';
+  const musicAppFault = world.random.getBoolean(0.1) ? 'reverted' : 'none';
   world.library.updateSettings({ musicAppFault });
-  if (world.rollChance(0.3)) process.writesUntilCrash = world.random.getInteger(1, 3);
+  if (world.random.getBoolean(0.3)) process.writesUntilCrash = world.random.getInteger(1, 3);
   world.logAction(`mac executes (Music fault: ${musicAppFault})`);
   void companion.executeWarrant(listSelections(companion.store.getState().rows));
 }

@@ -4,7 +4,7 @@ import type { Sentence } from '@regnal/core';
 import { createCompanion, type Companion, type MacLibraryPort } from '@regnal/core/warrants';
 import { createFakeMacLibrary, MemoryValueStore } from '@regnal/dev/companion';
 
-import { formatError } from './listener-device';
+import { formatError } from './log-format';
 import type { Link, Network } from './network';
 import { SimulatedProcess } from './simulated-process';
 import type { World } from './world';
@@ -54,7 +54,7 @@ export class MacDevice extends EventEmitter<{ trackDeleted: [Deletion] }> {
       tokenStore: process.wrapStore(this.tokenStore),
       journalStore: process.wrapStore(this.journalStore),
       library: process.wrapPort(this.createLibrary(), MAX_MUSIC_APP_LATENCY_MS),
-      logError: (error) => world.check(false, `mac logged ${formatError(error)}`),
+      logError: (error) => world.checkInvariant(false, `mac logged ${formatError(error)}`),
     });
     this.process = process;
     this.companion = companion;

@@ -5,6 +5,7 @@ import type { ReignUpdateResult, Session, State } from '@regnal/core/api';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import type { ApiRequest, ApiResponse } from './api-connection';
+import { formatBody } from './log-format';
 import type { SimulatedProcess } from './simulated-process';
 import type { World } from './world';
 
@@ -18,7 +19,7 @@ const ABNORMAL_CLOSE_CODE = 1006;
 export interface Link {
   readonly name: string;
   isConnected: boolean;
-  /** The probability that a request meets one of `FAULTS`. */
+  /** The probability that a request gets one of `FAULTS`. */
   faultRate: number;
 }
 
@@ -42,7 +43,7 @@ interface OpenSocket {
 }
 
 /**
- * Carries requests to the real server, with faults. `/updates` is simulated from the writes
+ * Forwards requests to the real server, with faults. `/updates` is simulated from the writes
  * that pass through, because a real socket would deliver its messages at unrepeatable times.
  */
 export class Network extends EventEmitter<NetworkEvents> {
@@ -57,16 +58,17 @@ export class Network extends EventEmitter<NetworkEvents> {
   createAdapter(link: Link, process: SimulatedProcess): AxiosAdapter {
     return (config) =>
       new Promise((resolve, reject) => {
-        const fail = (): void => reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
-        if (config.signal?.aborted) return fail();
-        config.signal?.addEventListener?.('abort', fail);
-        const cancelTimeout = process.startTimer(config.timeout ?? 0, fail);
-        this.transmitRequest(link, toApiRequest(config), process, (answer) => {
+        const rejectRequest = (): void =>
+          reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
+        if (config.signal?.aborted) return rejectRequest();
+        config.signal?.addEventListener?.('abort', rejectRequest);
+        const cancelTimeout = process.startTimer(config.timeout ?? 0, rejectRequest);
+        this.transmitRequest(link, toApiRequest(config), process, (apiResponse) => {
           cancelTimeout();
-          config.signal?.removeEventListener?.('abort', fail);
-          if (!answer) return fail();
-          const response = { ...answer, config, statusText: '', headers: {} };
-          if (answer.status < 400) return resolve(response);
+          config.signal?.removeEventListener?.('abort', rejectRequest);
+          if (!apiResponse) return rejectRequest();
+          const response = { ...apiResponse, config, statusText: '', headers: {} };
+          if (apiResponse.status < 400) return resolve(response);
           reject(new AxiosError('Request failed', 'ERR_BAD_RESPONSE', config, null, response));
         });
       });
@@ -129,27 +131,28 @@ export class Network extends EventEmitter<NetworkEvents> {
     return (await this.world.api.sendRequest(request)).data as State;
   }
 
-  /** Calls `onAnswer` with null for a broken connection, and never for a timeout. */
+  /** Calls `onResponse` with null for a broken connection, and never for a timeout. */
   private transmitRequest(
     link: Link,
     request: ApiRequest,
     process: SimulatedProcess,
-    onAnswer: (response: ApiResponse | null) => void,
+    onResponse: (response: ApiResponse | null) => void,
   ): void {
     const { world } = this;
-    const fault = world.rollChance(link.faultRate) ? world.random.pickItem(FAULTS) : null;
+    const fault = world.random.getBoolean(link.faultRate) ? world.random.pickItem(FAULTS) : null;
     if (fault) world.logAction(`${link.name} ${fault}: ${request.method} ${request.path}`);
     world.scheduler.startTimer(this.getLatencyMs(fault), async () => {
-      if (!link.isConnected || fault === 'lostRequest')
-        return process.deliver(() => onAnswer(null));
+      if (!link.isConnected || fault === 'lostRequest') {
+        return process.dispatchCallback(() => onResponse(null));
+      }
       if (fault === 'duplicate') await this.handleRequest(link, request);
       const exchange = await this.handleRequest(link, request);
       if (fault === 'timeout') return;
       process.startTimer(this.getLatencyMs(fault), () => {
-        if (!link.isConnected || fault === 'lostResponse') return onAnswer(null);
-        if (fault === 'proxy') return onAnswer({ status: 502, data: 'Bad Gateway' });
+        if (!link.isConnected || fault === 'lostResponse') return onResponse(null);
+        if (fault === 'proxy') return onResponse({ status: 502, data: 'Bad Gateway' });
         this.emit('received', exchange, process);
-        onAnswer(exchange.response);
+        onResponse(exchange.response);
       });
     });
   }
@@ -159,7 +162,7 @@ export class Network extends EventEmitter<NetworkEvents> {
     const response = await this.world.api.sendRequest(request);
     const { status, data } = response;
     this.world.logDetail(
-      () => `${link.name} ${method} ${path} ${summarize(body)} -> ${status} ${summarize(data)}`,
+      () => `${link.name} ${method} ${path} ${formatBody(body)} -> ${status} ${formatBody(data)}`,
     );
     const exchange = { link, request, response };
     this.emit('handled', exchange);
@@ -182,25 +185,13 @@ export class Network extends EventEmitter<NetworkEvents> {
   }
 }
 
-function toApiRequest({ method = '', url = '', headers, data }: InternalAxiosRequestConfig) {
+function toApiRequest(config: InternalAxiosRequestConfig): ApiRequest {
+  const { method = '', url = '', headers, data } = config;
   const { pathname, search } = new URL(url);
   return {
     method: method.toUpperCase(),
     path: pathname + search,
     authorization: headers.get('Authorization')?.toString(),
     body: typeof data === 'string' ? (JSON.parse(data) as unknown) : undefined,
-  } satisfies ApiRequest;
-}
-
-const OMITTED_FIELD_PATTERN =
-  /(ed|Seen|Warrant)At$|^(token|signed.*|account|devices|warrants|artist|album|title|.*(track|disc)Number|durationMs)$/;
-
-/** Returns JSON without empty values and the fields that rarely explain a failure. */
-function summarize(value: unknown): string {
-  const json = JSON.stringify(value ?? {}, (key, field: unknown) => {
-    const isEmpty = field === null || (Array.isArray(field) && field.length === 0);
-    const isOmitted = isEmpty || (key !== 'endedAt' && OMITTED_FIELD_PATTERN.test(key));
-    return key !== '' && isOmitted ? undefined : field;
-  });
-  return json.replaceAll('"', '').replace(/(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, '');
+  };
 }

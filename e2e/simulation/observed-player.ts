@@ -5,7 +5,7 @@ import type { SimulatedProcess } from './simulated-process';
 
 const PLAYED_OFFSET_MS = 30_000;
 
-/** What came out of the speaker. */
+/** Receives what the player played, whether or not the client saw it. */
 export interface PlayerObserver {
   /** `entryId` began to play from its first second. */
   onStart(entryId: string): void;
@@ -65,6 +65,9 @@ export function observePlayer(
       isClientSkipping = false;
       return result;
     },
-    subscribe: (listener) => player.subscribe((event) => process.isRunning && listener(event)),
+    subscribe: (listener) =>
+      player.subscribe((event) => {
+        if (process.isRunning) listener(event);
+      }),
   };
 }

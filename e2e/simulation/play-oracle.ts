@@ -5,11 +5,16 @@ import type { ListenerDevice } from './listener-device';
 import type { Exchange, Network } from './network';
 import type { World } from './world';
 
+interface StoredPlay {
+  device: ListenerDevice;
+  reignNumber: number | undefined;
+}
+
 export function getSongId(entryId: string): string {
   return entryId.replace(/#\d+$/, '');
 }
 
-function getKey(reignNumber: number | undefined, id: string): string {
+function buildPlayKey(reignNumber: number | undefined, id: string): string {
   return `${id} in reign ${reignNumber}`;
 }
 
@@ -18,7 +23,7 @@ function getReignNumber(client: RegnalClient | null): number | undefined {
 }
 
 /**
- * Judges consumption by what the players played and the listener skipped: only a played song
+ * Checks consumption against what the players played and the listener skipped: only a played song
  * counts, no stored play is lost, none repeats knowingly, and no reign ends with a song unplayed.
  */
 export class PlayOracle {
@@ -26,7 +31,7 @@ export class PlayOracle {
   readonly permanentSongIds: Set<string>;
   private readonly playedSongKeys = new Set<string>();
   /** The plays that a device had time to store, with the last device that stored each. */
-  private readonly storedPlays = new Map<string, ListenerDevice>();
+  private readonly storedPlays = new Map<string, StoredPlay>();
   /** The entries that each device knows as played, from its own player or from the server. */
   private readonly knownEntryKeys = new Map<string, Set<string>>();
 
@@ -59,13 +64,13 @@ export class PlayOracle {
     const firstReignNumber = getReignNumber(client);
     const isCounting = this.isCounting(client, firstSongId);
     const isFirstEntry = !hasSentence(client, firstSongId);
-    this.playedSongKeys.add(getKey(firstReignNumber, firstSongId));
+    this.playedSongKeys.add(buildPlayKey(firstReignNumber, firstSongId));
 
     let changeCount = 0;
     const unsubscribe = store.subscribe((state, previous) => {
       if (state.libraryId === previous.libraryId) return;
       changeCount += 1;
-      this.playedSongKeys.add(getKey(getReignNumber(client), previous.libraryId ?? ''));
+      this.playedSongKeys.add(buildPlayKey(getReignNumber(client), previous.libraryId ?? ''));
     });
     const isCompleted = await skip();
     unsubscribe();
@@ -79,11 +84,11 @@ export class PlayOracle {
 
   checkStoredPlays({ reign }: State, uploadingDevices: readonly ListenerDevice[]): void {
     const consumedKeys = new Set(
-      reign?.consumedEntryIds.map((entryId) => getKey(reign.number, getSongId(entryId))),
+      reign?.consumedEntryIds.map((entryId) => buildPlayKey(reign.number, getSongId(entryId))),
     );
-    for (const [key, device] of this.storedPlays) {
-      if (key.endsWith(getKey(reign?.number, '')) && uploadingDevices.includes(device)) {
-        this.world.check(consumedKeys.has(key), `Lost play: ${key}`);
+    for (const [key, { device, reignNumber }] of this.storedPlays) {
+      if (reignNumber === reign?.number && uploadingDevices.includes(device)) {
+        this.world.checkInvariant(consumedKeys.has(key), `Lost play: ${key}`);
       }
     }
   }
@@ -92,18 +97,22 @@ export class PlayOracle {
     const { client } = device;
     const reignNumber = getReignNumber(client);
     const songId = getSongId(entryId);
-    const key = getKey(reignNumber, songId);
+    const key = buildPlayKey(reignNumber, songId);
     if (!this.playedSongKeys.has(key)) this.world.logDetail(() => `${device.name} played ${key}`);
     this.playedSongKeys.add(key);
     if (!client || !this.isCounting(client, songId) || hasSentence(client, songId)) return;
-    device.process.runAfterProcessing(() => {
+    device.requireProcess().runAfterProcessing(() => {
       if (device.client === client) this.recordStoredPlay(device, reignNumber, entryId);
     });
   }
 
-  private recordStoredPlay(device: ListenerDevice, reignNumber: number | undefined, id: string) {
-    this.storedPlays.set(getKey(reignNumber, getSongId(id)), device);
-    this.getKnownEntryKeys(device).add(getKey(reignNumber, id));
+  private recordStoredPlay(
+    device: ListenerDevice,
+    reignNumber: number | undefined,
+    id: string,
+  ): void {
+    this.storedPlays.set(buildPlayKey(reignNumber, getSongId(id)), { device, reignNumber });
+    this.getKnownEntryKeys(device).add(buildPlayKey(reignNumber, id));
   }
 
   /** A song that left the reign while it was playing finishes without counting. */
@@ -116,26 +125,32 @@ export class PlayOracle {
     const client = device?.client;
     const reign = request.path.startsWith('/state') && (response.data as Partial<State>).reign;
     if (!client || !reign) return;
-    device.process.runAfterProcessing(() => {
+    device.requireProcess().runAfterProcessing(() => {
       if (device.client !== client) return;
       for (const entryId of reign.consumedEntryIds) {
-        this.getKnownEntryKeys(device).add(getKey(reign.number, entryId));
+        this.getKnownEntryKeys(device).add(buildPlayKey(reign.number, entryId));
       }
     });
   }
 
   private checkStart(device: ListenerDevice, entryId: string): void {
-    const key = getKey(getReignNumber(device.client), entryId);
+    const key = buildPlayKey(getReignNumber(device.client), entryId);
     this.world.logDetail(() => `${device.name} starts ${key}`);
-    this.world.check(!this.getKnownEntryKeys(device).has(key), `Repeat: ${device.name}, ${key}`);
+    this.world.checkInvariant(
+      !this.getKnownEntryKeys(device).has(key),
+      `Repeat: ${device.name}, ${key}`,
+    );
   }
 
   private checkUpload({ link, request }: Exchange): void {
     if (request.path !== '/reign') return;
     const { number, consumed } = request.body as ReignUpdate;
     for (const entryId of consumed ?? []) {
-      const key = getKey(number, getSongId(entryId));
-      this.world.check(this.playedSongKeys.has(key), `Consumed unplayed: ${link.name}, ${key}`);
+      const key = buildPlayKey(number, getSongId(entryId));
+      this.world.checkInvariant(
+        this.playedSongKeys.has(key),
+        `Consumed unplayed: ${link.name}, ${key}`,
+      );
     }
   }
 
@@ -143,8 +158,11 @@ export class PlayOracle {
     client.reign.store.subscribe(({ current }) => {
       if (!current?.endedAt) return;
       for (const songId of this.permanentSongIds) {
-        const key = getKey(current.number, songId);
-        this.world.check(this.playedSongKeys.has(key), `Dropped song: ${device.name}, ${key}`);
+        const key = buildPlayKey(current.number, songId);
+        this.world.checkInvariant(
+          this.playedSongKeys.has(key),
+          `Dropped song: ${device.name}, ${key}`,
+        );
       }
     });
   }

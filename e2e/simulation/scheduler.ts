@@ -10,8 +10,8 @@ interface ScheduledEvent {
 }
 
 /**
- * Virtual time. One event runs at a time, and real I/O happens only inside an event while time
- * stands still, so the order of events depends on the seed alone.
+ * Virtual time. One event runs at a time, and real I/O happens only inside an event while the
+ * clock is stopped, so the order of events depends on the seed alone.
  */
 export class Scheduler implements ClockPort {
   private readonly events = new Set<ScheduledEvent>();
@@ -48,7 +48,7 @@ export class Scheduler implements ClockPort {
   }
 
   /** Runs events until `task` settles, and returns its result. */
-  async complete<T>(task: Promise<T>): Promise<T> {
+  async advanceUntilSettled<T>(task: Promise<T>): Promise<T> {
     let isSettled = false;
     void Promise.allSettled([task]).then(() => (isSettled = true));
     await this.runEvents(this.currentTime + COMPLETION_TIMEOUT_MS, () => isSettled);

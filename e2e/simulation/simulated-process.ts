@@ -4,6 +4,7 @@ import type { World } from './world';
 
 /** A process that has run this long after an event has had time to store it and act on it. */
 const PROCESSING_TIME_MS = 2_000;
+const MAX_STORAGE_LATENCY_MS = 4;
 const WRITE_METHOD_PATTERN = /^(commit|write|save|delete)/;
 
 type AsyncMethod = (...args: unknown[]) => Promise<unknown>;
@@ -58,15 +59,18 @@ export class SimulatedProcess {
   }
 
   /** Runs `callback` now, once the process resumes, or never if it has exited. */
-  deliver(callback: () => void): void {
+  dispatchCallback(callback: () => void): void {
     if (this.isRunning) callback();
     else this.suspendedCallbacks?.push(callback);
   }
 
   startTimer(delayMs: number, callback: () => void): Unsubscribe {
     let isCancelled = false;
+    // A timer that fires during a suspension can still be cancelled before the process resumes.
     const cancel = this.world.scheduler.startTimer(delayMs, () =>
-      this.deliver(() => isCancelled || callback()),
+      this.dispatchCallback(() => {
+        if (!isCancelled) callback();
+      }),
     );
     return () => {
       isCancelled = true;
@@ -74,7 +78,7 @@ export class SimulatedProcess {
     };
   }
 
-  /** Calls `callback` once the process has run on for `PROCESSING_TIME_MS` of unskipped time. */
+  /** Calls `callback` after `PROCESSING_TIME_MS`, in two timers so that `skipTime` ends only one. */
   runAfterProcessing(callback: () => void): void {
     const halfTimeMs = PROCESSING_TIME_MS / 2;
     this.startTimer(halfTimeMs, () => this.startTimer(halfTimeMs, callback));
@@ -82,7 +86,9 @@ export class SimulatedProcess {
 
   /** Resolves to whether `task` completed before the process exited. */
   completeTask(task: Promise<unknown>): Promise<boolean> {
-    return this.world.scheduler.complete(Promise.race([task.then(() => true), this.exit]));
+    return this.world.scheduler.advanceUntilSettled(
+      Promise.race([task.then(() => true), this.exit]),
+    );
   }
 
   /** Makes each method of `port` take up to `maxLatencyMs`, and run only while the process does. */
@@ -92,9 +98,11 @@ export class SimulatedProcess {
 
   /** Like `wrapPort`, and each write counts toward `writesUntilCrash`. */
   wrapStore<Store extends object>(store: Store): Store {
-    return this.wrapMethods(store, 4, (name, call) => {
-      if (!WRITE_METHOD_PATTERN.test(name) || --this.writesUntilCrash > 0) return call();
-      const isWritten = this.world.rollChance(0.5);
+    return this.wrapMethods(store, MAX_STORAGE_LATENCY_MS, (name, call) => {
+      if (!WRITE_METHOD_PATTERN.test(name)) return call();
+      this.writesUntilCrash -= 1;
+      if (this.writesUntilCrash > 0) return call();
+      const isWritten = this.world.random.getBoolean(0.5);
       if (isWritten) void call();
       this.world.logAction(`${this.name} crashes ${isWritten ? 'after' : 'before'} ${name}`);
       this.kill();

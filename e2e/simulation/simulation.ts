@@ -16,15 +16,15 @@ export class Simulation {
   readonly plays: PlayOracle;
   readonly decisions: DecisionOracle;
   readonly unlock: UnlockOracle;
-  /** Whether the library has changed since the listener last scanned it by hand. */
+  /** Whether the library has changed since the listener last requested a scan. */
   hasUnscannedEdits = false;
 
   constructor(readonly world: World) {
     const songCount = world.random.getInteger(4, 14);
     const songIds = Array.from({ length: songCount }, () => world.addSong());
-    if (world.rollChance(0.3)) world.addSong(world.pickItem(world.library.listSongs()));
+    if (world.random.getBoolean(0.3)) world.addSong(world.pickItem(world.library.listSongs()));
     world.library.updateSettings({
-      downloadedLibraryIds: songIds.filter(() => world.rollChance(0.7)),
+      downloadedLibraryIds: songIds.filter(() => world.random.getBoolean(0.7)),
       playlistVisibilityDelayMs: world.random.pickItem([0, 0, 20_000]),
     });
 
@@ -32,7 +32,7 @@ export class Simulation {
     this.network = network;
     this.mainPhone = new ListenerDevice(world, network, 'phone', 'phone');
     this.devices = [this.mainPhone, new ListenerDevice(world, network, 'browser', 'web')];
-    if (world.rollChance(0.3)) {
+    if (world.random.getBoolean(0.3)) {
       this.devices.push(new ListenerDevice(world, network, 'phone2', 'phone'));
     }
     this.mac = new MacDevice(world, network);

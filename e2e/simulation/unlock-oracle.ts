@@ -4,7 +4,7 @@ import type { World } from './world';
 
 const PAID_ROUTE_PATTERN = /^(POST \/(sentences|warrants|pairing)|PUT \/pardons\/.*)$/;
 
-/** Judges the unlock by what the listener paid for. */
+/** Checks that only a verified purchase unlocks the account. */
 export class UnlockOracle {
   /** The listener has made a genuine purchase, and has not been refunded. */
   isPaid = false;
@@ -20,7 +20,7 @@ export class UnlockOracle {
       device.on('clientOpened', (client) =>
         client.account.store.subscribe(({ account }) => {
           const isJustified = !account.isUnlocked || this.hasEverVerified;
-          world.check(isJustified, `Unlocked without a verified purchase: ${device.name}`);
+          world.checkInvariant(isJustified, `Unlocked without a verified purchase: ${device.name}`);
         }),
       );
     }
@@ -31,7 +31,7 @@ export class UnlockOracle {
     const route = `${request.method} ${request.path}`;
     if (route === 'POST /purchases') this.hasEverVerified = true;
     if (route === 'POST /purchases' || PAID_ROUTE_PATTERN.test(route)) {
-      this.world.check(this.isPaid, `Accepted without a purchase: ${route}`);
+      this.world.checkInvariant(this.isPaid, `Accepted without a purchase: ${route}`);
     }
   }
 }

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 import { SERVER_DIRECTORY } from '@regnal/dev/stack/settings';
 
-import { formatError } from './listener-device';
+import { formatError } from './log-format';
 import { runSchedule } from './schedule';
 import { World } from './world';
 
@@ -34,7 +34,7 @@ process.on('disconnect', () => server.stdin.end());
 let world: World | null = null;
 process.on('unhandledRejection', (error) => {
   if (!world) throw error;
-  world.check(false, `Unhandled rejection: ${formatError(error)}`);
+  world.checkInvariant(false, `Unhandled rejection: ${formatError(error)}`);
 });
 
 /** Core yields to the UI with `setTimeout`, and takes its jitter from `Math.random`. */

@@ -1,5 +1,5 @@
+import { SeededRandom } from '@regnal/dev/fakes';
 import { MockAppleMusic, type MockLibrary } from '@regnal/dev/mock-apple-music';
-import { SeededRandom } from '@regnal/dev/mock-apple-music/seeded-random';
 
 import { ApiConnection } from './api-connection';
 import { Scheduler } from './scheduler';
@@ -24,10 +24,6 @@ export class World {
     this.api = new ApiConnection(apiUrl, this.scheduler);
     this.email = `seed-${seed}@example.com`;
     this.library = this.appleMusic.createLibrary({ seed, songs: [] });
-  }
-
-  rollChance(probability: number): boolean {
-    return this.random.getFraction() < probability;
   }
 
   /** Returns undefined if `items` is empty. */
@@ -65,7 +61,7 @@ export class World {
   }
 
   /** Records `violation` unless `condition` holds. Throwing would let the client catch it. */
-  check(condition: boolean, violation: string): void {
+  checkInvariant(condition: boolean, violation: string): void {
     if (condition) return;
     this.violations.push(violation);
     this.logAction(`VIOLATION ${violation}`);
@@ -73,6 +69,9 @@ export class World {
 
   checkEqual(actual: unknown, expected: unknown, subject: string): void {
     const [actualJson, expectedJson] = [JSON.stringify(actual), JSON.stringify(expected)];
-    this.check(actualJson === expectedJson, `${subject}: ${actualJson}; expected ${expectedJson}`);
+    this.checkInvariant(
+      actualJson === expectedJson,
+      `${subject}: ${actualJson}; expected ${expectedJson}`,
+    );
   }
 }
