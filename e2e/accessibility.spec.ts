@@ -50,7 +50,7 @@ test.describe('with 200% text on the smallest phone', () => {
   });
 });
 
-test('a snackbar covers neither the counter nor the song', async ({ phone }) => {
+test('a snackbar appears between the counter and the song title', async ({ phone }) => {
   await phone.createSentence();
 
   const [counter, snackbar, title] = await Promise.all(

@@ -14,6 +14,7 @@ import {
 } from './support/production-web';
 
 const BUILD_TIMEOUT_MS = 900_000;
+const PLAYER_PAGE_URL = PRODUCTION_URL + PLAYER_PAGE_PATH;
 
 // One worker runs the file, so that it builds once.
 test.describe.configure({ mode: 'serial' });
@@ -57,7 +58,7 @@ async function signIn(page, account) {
   await getButton(page, 'Sign in to this browser').click();
 }
 
-async function startListening(page, account) {
+async function startPlayback(page, account) {
   await signIn(page, account);
   const popupPromise = page.waitForEvent('popup');
   await getButton(page, 'Connect Apple Music').click();
@@ -69,8 +70,33 @@ async function startListening(page, account) {
   await expect.poll(() => listStartedIds(page)).toEqual([libraryIds[0]]);
 }
 
+/** Returns the Android app's music port, with `page` in place of its WebView. */
+async function createBridgedMusicPort(page, account, logError) {
+  const connection = new PageConnection({ pageUrl: PLAYER_PAGE_URL, clock: systemClock, logError });
+  const music = createWebViewMusicPort(
+    {
+      getDeveloperToken: async () =>
+        (await account.sendRequest('GET', '/music/developer-token')).token,
+    },
+    connection,
+  );
+  // The two directions of react-native-webview's messaging on Android.
+  const postToPage = (data) =>
+    page
+      .evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), data)
+      .catch(logError);
+  await page.exposeBinding('postToApp', ({ frame }, message) =>
+    connection.receiveMessage(message, frame.url(), postToPage),
+  );
+  await page.addInitScript(() => {
+    window.ReactNativeWebView = { postMessage: (message) => window.postToApp(message) };
+  });
+  page.on('framenavigated', (frame) => connection.recordNavigation(frame.url()));
+  return music;
+}
+
 test('a listener signs in, authorizes, plays and skips', async ({ page, account, library }) => {
-  await startListening(page, account);
+  await startPlayback(page, account);
   const [{ title }] = await library.getSongs([libraryIds[0]]);
   await expect(page.getByTestId('song-title')).toHaveText(title);
 
@@ -81,7 +107,7 @@ test('a listener signs in, authorizes, plays and skips', async ({ page, account,
 });
 
 test('a reload keeps the counter, the song and the authorization', async ({ page, account }) => {
-  await startListening(page, account);
+  await startPlayback(page, account);
   await getButton(page, 'Skip').click();
   await expect.poll(() => listStartedIds(page)).toHaveLength(2);
 
@@ -93,7 +119,7 @@ test('a reload keeps the counter, the song and the authorization', async ({ page
 });
 
 test('a second tab takes over and silences the first', async ({ page, context, account }) => {
-  await startListening(page, account);
+  await startPlayback(page, account);
   await getButton(page, 'Skip').click();
   await expect.poll(() => listStartedIds(page)).toHaveLength(2);
 
@@ -130,7 +156,7 @@ test('the media keys skip', async ({ page, account }) => {
     window.mediaHandlers = {};
     navigator.mediaSession.setActionHandler = (name, handler) => (mediaHandlers[name] = handler);
   });
-  await startListening(page, account);
+  await startPlayback(page, account);
 
   await page.evaluate(() => window.mediaHandlers.nexttrack());
 
@@ -148,7 +174,7 @@ test('a blocked popup is explained', async ({ page, account }) => {
 
 test('previews consume nothing', async ({ page, account, library, consoleMonitor }) => {
   consoleMonitor.allowMessage(/The audio is a preview/);
-  await startListening(page, account);
+  await startPlayback(page, account);
   await getButton(page, 'Pause').click();
   await getButton(page, 'Skip').click();
   await library.updateSettings({ canPlay: false });
@@ -160,7 +186,7 @@ test('previews consume nothing', async ({ page, account, library, consoleMonitor
 });
 
 test('signing out leaves nothing in the browser', async ({ page, account }) => {
-  await startListening(page, account);
+  await startPlayback(page, account);
 
   await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -179,7 +205,7 @@ test('Sign in with Apple opens the account', async ({ page }) => {
 });
 
 test('a share card downloads as a PNG', async ({ page, account }) => {
-  await startListening(page, account);
+  await startPlayback(page, account);
   await page.goto('/share?reignNumber=1');
 
   const downloadPromise = page.waitForEvent('download');
@@ -192,32 +218,11 @@ test('the Android player page authorizes and plays through the bridge', async ({
   page,
   account,
 }) => {
-  const pageUrl = PRODUCTION_URL + PLAYER_PAGE_PATH;
   const errors = [];
-  const logError = (error) => errors.push(error);
-  const connection = new PageConnection({ pageUrl, clock: systemClock, logError });
-  const music = createWebViewMusicPort(
-    {
-      getDeveloperToken: async () =>
-        (await account.sendRequest('GET', '/music/developer-token')).token,
-    },
-    connection,
-  );
-  // The two directions of react-native-webview's messaging on Android.
-  const postToPage = (data) =>
-    page
-      .evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), data)
-      .catch(logError);
-  await page.exposeBinding('postToApp', ({ frame }, message) =>
-    connection.receiveMessage(message, frame.url(), postToPage),
-  );
-  await page.addInitScript(() => {
-    window.ReactNativeWebView = { postMessage: (message) => window.postToApp(message) };
-  });
-  page.on('framenavigated', (frame) => connection.recordNavigation(frame.url()));
+  const music = await createBridgedMusicPort(page, account, (error) => errors.push(error));
 
   const authorization = music.requestAuthorization();
-  await page.goto(pageUrl, { waitUntil: 'commit' });
+  await page.goto(PLAYER_PAGE_URL, { waitUntil: 'commit' });
   await getButton(page, 'Allow').click();
   expect(await authorization).toBe('authorized');
 

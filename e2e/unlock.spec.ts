@@ -5,7 +5,8 @@ const BUY_LABEL = /^Unlock for /;
 
 test.use({ isUnlocked: false, libraryOptions: { songCount: 3 } });
 
-async function buyFromHeart(phone, outcome) {
+/** Presses Pardon, which a free account cannot use, and buys from the dialog that opens. */
+async function buyUnlockForPardon(phone, outcome) {
   await phone.page.evaluate(
     (purchaseOutcome) => void window.simulator.store.setState({ purchaseOutcome }),
     outcome,
@@ -17,7 +18,7 @@ async function buyFromHeart(phone, outcome) {
 test('a locked action completes after the purchase', async ({ phone, library, account }) => {
   const song = await phone.getCurrentSong();
 
-  await buyFromHeart(phone, 'success');
+  await buyUnlockForPardon(phone, 'success');
 
   await expect(phone.getButton('Remove pardon')).toBeVisible();
   await expect.poll(() => library.getRatings()).toEqual({ [song.libraryId]: 1 });
@@ -25,14 +26,14 @@ test('a locked action completes after the purchase', async ({ phone, library, ac
 });
 
 test('a cancelled purchase changes nothing', async ({ phone, account }) => {
-  await buyFromHeart(phone, 'cancelled');
+  await buyUnlockForPardon(phone, 'cancelled');
 
   await expect(phone.page.getByText('Purchase cancelled.')).toBeVisible();
   expect(await account.readState()).toMatchObject({ account: { isUnlocked: false }, pardons: [] });
 });
 
 test('a pending purchase unlocks when it is approved', async ({ phone, account }) => {
-  await buyFromHeart(phone, 'pending');
+  await buyUnlockForPardon(phone, 'pending');
   await expect(phone.page.getByText('Your purchase is waiting for approval.')).toBeVisible();
 
   await phone.page.evaluate(() => window.simulator.billing.approvePendingPurchase());
@@ -48,7 +49,7 @@ test('a paid purchase that the server missed unlocks after a force-quit', async 
 }) => {
   consoleMonitor.allowMessage(/ERR_FAILED.*\/purchases/);
   await phone.page.route(`${URLS.apiUrl}/purchases`, (route) => route.abort());
-  await buyFromHeart(phone, 'success');
+  await buyUnlockForPardon(phone, 'success');
   await expect(phone.page.getByText('Your purchase is safe')).toBeVisible();
 
   await phone.relaunch();
@@ -58,7 +59,7 @@ test('a paid purchase that the server missed unlocks after a force-quit', async 
 });
 
 test('a refund removes the unlock and no data', async ({ phone, account }) => {
-  await buyFromHeart(phone, 'success');
+  await buyUnlockForPardon(phone, 'success');
   await expect.poll(async () => (await account.readState()).pardons).toHaveLength(1);
   await phone.openTab('Settings');
   await expect(phone.page.getByText('The crown is yours')).toBeVisible();
@@ -90,7 +91,7 @@ test('the web client is read-only until the phone buys the unlock', async ({
   await web.signIn(account);
   await expect(web.page.getByText('Read-only.')).toBeVisible();
 
-  await buyFromHeart(phone, 'success');
+  await buyUnlockForPardon(phone, 'success');
 
   await expect(web.page.getByText('Read-only.')).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import type { BrowserContext, Route } from '@playwright/test';
+import type { AppleMusicRequest } from '@regnal/core/ports';
 import { createHttpTransport } from '@regnal/dev/mock-apple-music';
 import { ACCOUNT_PATH, createAccountResponse } from '@regnal/dev/mock-musickit-js/account-resource';
-import type { AppleMusicRequest } from '@regnal/core/ports';
 import { buildSync } from 'esbuild';
 
 import { URLS } from './environment';

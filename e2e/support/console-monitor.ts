@@ -22,6 +22,8 @@ export class ConsoleMonitor {
   }
 
   listUnexpectedMessages(): string[] {
-    return this.messages.filter((text) => !this.allowedPatterns.some((p) => p.test(text)));
+    return this.messages.filter(
+      (text) => !this.allowedPatterns.some((pattern) => pattern.test(text)),
+    );
   }
 }

@@ -16,12 +16,11 @@ export function getDatabaseUrl(): string {
 }
 
 export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    CHROMIUM_COMMANDS.flatMap((command) =>
-      directories.map((directory) => path.join(directory, command)),
-    ).find(existsSync);
+  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  ).find(existsSync);
   if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH.');
   return executablePath;
 }

@@ -4,12 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { SERVICE_NAMES } from '@regnal/dev/addresses';
 import { waitUntilResponding } from '@regnal/dev/stack/wait-until-responding';
 
 import { BASE_PORT, URLS } from './environment';
 
 /** The first port after those of the development stack. */
-const PORT = BASE_PORT + 6;
+const PORT = BASE_PORT + SERVICE_NAMES.length;
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 export const PRODUCTION_URL = `http://localhost:${PORT}`;
