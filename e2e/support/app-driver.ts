@@ -4,6 +4,8 @@ import type { MockSong } from '@regnal/dev/mock-apple-music';
 
 import type { TestAccount, TestLibrary } from './test-account';
 
+const SWIPE_DISTANCE = 160;
+
 type TabName = 'Playing' | 'Register' | 'Stats' | 'Settings';
 type SentenceTabName = 'Awaiting' | 'Struck' | 'Spared';
 
@@ -102,7 +104,7 @@ export class AppDriver {
   async skipSongs(count: number): Promise<MockSong[]> {
     const songs: MockSong[] = [];
     while (songs.length < count) {
-      songs.push(await this.leaveCurrentSong(() => this.getButton('Skip').click()));
+      songs.push(await this.runUntilSongChanges(() => this.getButton('Skip').click()));
     }
     return songs;
   }
@@ -125,7 +127,7 @@ export class AppDriver {
 
   /** Banishes the current song, and returns it. */
   createSentence(): Promise<MockSong> {
-    return this.leaveCurrentSong(async () => {
+    return this.runUntilSongChanges(async () => {
       await this.requestSentence();
       await this.getButton('Banish', this.dialog).click();
       await expect(this.dialog).toBeHidden();
@@ -158,7 +160,7 @@ export class AppDriver {
     await row.hover();
     const { x, y, width, height } = (await row.boundingBox())!;
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2 - 160, y + height / 2, { steps: 10 });
+    await this.page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, { steps: 10 });
     await this.page.mouse.up();
   }
 
@@ -208,7 +210,7 @@ export class AppDriver {
     return this.page.evaluate(() => window.simulator.player.startedLibraryIds);
   }
 
-  private async leaveCurrentSong(action: () => Promise<void>): Promise<MockSong> {
+  private async runUntilSongChanges(action: () => Promise<void>): Promise<MockSong> {
     const song = await this.getCurrentSong();
     await action();
     await expect(this.songTitle.and(this.page.getByText(song.title, { exact: true }))).toBeHidden();

@@ -1,7 +1,2 @@
-import type { DeviceSimulator } from '@regnal/dev/app/device-simulator';
-
-declare global {
-  interface Window {
-    simulator: DeviceSimulator;
-  }
-}
+// Declares `window.simulator`.
+import '@regnal/dev/app/browser-services';
