@@ -67,6 +67,22 @@ def test_deletion_revokes_every_token(phone, browser, mac):
     assert [read_error(response) for response in responses] == [(401, "unauthorized")] * 3
 
 
+def test_status_of_a_deleted_account_is_deleted(http, phone):
+    user_id = phone.get_state()["account"]["id"]
+
+    phone.request("DELETE", "/account")
+
+    assert read_json(http.get(f"/account/{user_id}/status")) == {"isDeleted": True}
+
+
+def test_status_of_an_account_with_no_session_is_not_deleted(http, phone):
+    user_id = phone.get_state()["account"]["id"]
+
+    phone.request("DELETE", "/auth/session")
+
+    assert read_json(http.get(f"/account/{user_id}/status")) == {"isDeleted": False}
+
+
 def test_deletion_leaves_other_accounts_alone(api, populated_phone):
     expected = populated_phone.get_state()
 

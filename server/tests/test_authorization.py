@@ -20,6 +20,7 @@ ROUTE_BY_OPERATION = {
     for method, operation in operations.items()
 }
 PUBLIC = {
+    "getAccountStatus",
     "getHealth",
     "receivePurchaseNotification",
     "redeemPairingCode",

@@ -1,6 +1,9 @@
+from uuid import UUID
+
 from fastapi import APIRouter, Response
 
 from regnal_server.accounts import service
+from regnal_server.accounts.schemas import AccountStatus
 from regnal_server.auth import service as auth_service
 from regnal_server.auth.dependencies import CurrentUser, WritingUser
 from regnal_server.auth.schemas import EmailLinkRequest
@@ -28,3 +31,9 @@ async def export_account(context: RequestContext, user: CurrentUser) -> AccountE
 @router.delete("", status_code=204)
 async def delete_account(context: RequestContext, user: CurrentUser) -> None:
     await service.delete_account(context, user.user_id)
+
+
+@router.get("/{id}/status")
+async def get_account_status(id: UUID, context: RequestContext) -> AccountStatus:
+    """Tell a deleted account from an expired session. It takes no token: both invalidate it."""
+    return await service.get_account_status(context, id)

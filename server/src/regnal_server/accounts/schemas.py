@@ -11,3 +11,7 @@ class Account(Schema):
     unlocked_at: Timestamp | None
     created_at: Timestamp
     first_reign_started_at: Timestamp | None
+
+
+class AccountStatus(Schema):
+    is_deleted: bool

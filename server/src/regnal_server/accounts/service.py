@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 
 from regnal_server.accounts.changes import begin_change
 from regnal_server.accounts.models import User
+from regnal_server.accounts.schemas import AccountStatus
 from regnal_server.auth.apple_tokens import queue_token_revocations, send_token_revocation
 from regnal_server.auth.models import SignInLink
 from regnal_server.context import Context
@@ -27,3 +28,8 @@ async def delete_account(context: Context, user_id: UUID) -> None:
     await db.commit()
     for revocation in revocations:
         await send_token_revocation(context, revocation)
+
+
+async def get_account_status(context: Context, user_id: UUID) -> AccountStatus:
+    """Deletion leaves no record, so an ID that never existed also counts as deleted."""
+    return AccountStatus(is_deleted=await context.db.get(User, user_id) is None)
