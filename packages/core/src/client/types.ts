@@ -85,6 +85,7 @@ export interface RegnalApp {
   signInWithApple(): Promise<void>;
   /** Works offline. Unsent changes stay on the device until that account signs in again. */
   signOut(): Promise<void>;
+  /** If it rejects but the server did delete the account, a later sync finishes the deletion. */
   deleteAccount(): Promise<void>;
   /** Deletes this account's data on the device, and reads it again from the server. */
   resetLocalData(): Promise<void>;

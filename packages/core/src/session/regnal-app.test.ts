@@ -51,6 +51,109 @@ test('deleting the account deletes its data on the device', async () => {
   expect(phone.storage.users.size).toBe(0);
 });
 
+describe('an account deletion with no response', () => {
+  const STATUS_ROUTE = 'GET /account/user-1/status';
+
+  async function createPhoneWithUnansweredDeletion() {
+    const phone = await createTestPhone();
+    phone.server.isReachable = false;
+    await phone.client.sentences.createSentence(phone.currentSong);
+    await expect(phone.app.deleteAccount()).rejects.toMatchObject({ code: 'network_unavailable' });
+    return phone;
+  }
+
+  function invalidateSession({ server }, accountStatus) {
+    server.isReachable = true;
+    server.refuseRoute('GET /state', 401, 'unauthorized');
+    server.refuseRoute('DELETE /account', 401, 'unauthorized');
+    server.setResponse(STATUS_ROUTE, accountStatus);
+  }
+
+  test('finishes at once if the server confirms it', async () => {
+    const phone = await createTestPhone();
+    phone.server.refuseRoute('DELETE /account', 504, 'service_unavailable');
+    phone.server.setResponse(STATUS_ROUTE, { isDeleted: true });
+
+    await phone.app.deleteAccount();
+
+    expect(phone.storage.users.size).toBe(0);
+  });
+
+  test('finishes when the retry gets a 401', async () => {
+    const phone = await createPhoneWithUnansweredDeletion();
+    invalidateSession(phone, { isDeleted: true });
+
+    await phone.app.deleteAccount();
+
+    expect(phone.storage.users.size).toBe(0);
+    expect(phone.app.store.getState()).toEqual({ phase: 'signedOut', isExpired: false });
+  });
+
+  test('finishes after a relaunch', async () => {
+    const phone = await createPhoneWithUnansweredDeletion();
+    invalidateSession(phone, { isDeleted: true });
+
+    await phone.relaunch();
+
+    expect([phone.storage.users.size, phone.sessionStore.value]).toEqual([0, null]);
+  });
+
+  test('finishes at sign-out', async () => {
+    const phone = await createPhoneWithUnansweredDeletion();
+    invalidateSession(phone, { isDeleted: true });
+
+    await phone.app.signOut();
+
+    expect(phone.storage.users.size).toBe(0);
+  });
+
+  test('finishes at a later sync if the status request fails', async () => {
+    const phone = await createPhoneWithUnansweredDeletion();
+    invalidateSession(phone, { isDeleted: true });
+    phone.server.refuseRoute(STATUS_ROUTE, 503, 'service_unavailable');
+    await phone.relaunch();
+    phone.server.clearRefusals();
+    invalidateSession(phone, { isDeleted: true });
+
+    await phone.settle(5_000);
+
+    expect(phone.storage.users.size).toBe(0);
+  });
+
+  test('keeps the unsent changes if the session only expired', async () => {
+    const phone = await createPhoneWithUnansweredDeletion();
+    invalidateSession(phone, { isDeleted: false });
+
+    await phone.relaunch();
+
+    expect(phone.app.store.getState()).toEqual({ phase: 'signedOut', isExpired: true });
+    expect(phone.storage.users.get('user-1').collections.get('outbox').size).toBeGreaterThan(0);
+  });
+});
+
+test('an account deletion with an expired session fails, and keeps the data', async () => {
+  const phone = await createTestPhone();
+  phone.server.refuseRoute('DELETE /account', 401, 'unauthorized');
+  phone.server.setResponse('GET /account/user-1/status', { isDeleted: false });
+
+  await expect(phone.app.deleteAccount()).rejects.toMatchObject({ code: 'unauthorized' });
+  await phone.settle();
+
+  expect(phone.storage.users.size).toBe(1);
+});
+
+test('an account deletion that storage interrupts finishes at the next launch', async () => {
+  const phone = await createTestPhone();
+  jest.spyOn(phone.storage, 'deleteUserStorage').mockRejectedValueOnce(new Error('Busy.'));
+  await expect(phone.app.deleteAccount()).rejects.toThrow('Busy.');
+  phone.server.refuseRoute('GET /state', 401, 'unauthorized');
+  phone.server.setResponse('GET /account/user-1/status', { isDeleted: true });
+
+  await phone.relaunch();
+
+  expect(phone.storage.users.size).toBe(0);
+});
+
 test('the counter and song are known before the order loads', async () => {
   const phone = await createTestPhone();
   await phone.skipSongs(12);

@@ -5,6 +5,7 @@ import {
   createApiClient,
   deleteAccount,
   deleteSession,
+  getAccountStatus,
   isTransientError,
   requestSignInLink,
   signInWithApple,
@@ -18,7 +19,7 @@ import type { RegnalApp, SessionState } from '../client/types';
 import { getErrorCode } from '../errors';
 import type { PlatformPorts } from '../ports';
 import { resetUserStorage } from './reset-storage';
-import { readSession, writeSession } from './stored-session';
+import { readSession, writeSession, type StoredSession } from './stored-session';
 
 export function createRegnalApp(ports: PlatformPorts): RegnalApp {
   return new SessionController(ports);
@@ -29,7 +30,7 @@ class SessionController implements RegnalApp {
   readonly store = createStore<SessionState>(() => ({ phase: 'loading' }));
   private readonly queue = new TaskQueue();
   private readonly publicApi: ApiClient;
-  private session: Session | null = null;
+  private session: StoredSession | null = null;
   private handle: ClientHandle | null = null;
 
   constructor(private readonly ports: PlatformPorts) {
@@ -70,9 +71,14 @@ class SessionController implements RegnalApp {
     this.queue.run(async () => {
       const { handle, session } = this;
       if (!handle || !session) return;
-      await deleteAccount(handle.api);
-      await this.endSession({ isExpired: false });
-      await this.ports.storage.deleteUserStorage(session.account.id);
+      await this.saveSession({ ...session, isDeletionRequested: true });
+      try {
+        await deleteAccount(handle.api);
+      } catch (error) {
+        // The server may have deleted the account at this request or at an earlier one.
+        if ((await this.fetchAccountStatus()) !== 'deleted') throw error;
+      }
+      await this.deleteLocalAccount(session);
     });
 
   resetLocalData = (): Promise<void> =>
@@ -92,10 +98,14 @@ class SessionController implements RegnalApp {
         return;
       }
       await this.signOutSession();
-      await writeSession(this.ports.sessionStore, session);
-      this.session = session;
+      await this.saveSession(session);
       await this.openSession(true);
     });
+  }
+
+  private async saveSession(session: StoredSession): Promise<void> {
+    await writeSession(this.ports.sessionStore, session);
+    this.session = session;
   }
 
   private async openSession(isNew = false): Promise<void> {
@@ -108,7 +118,7 @@ class SessionController implements RegnalApp {
       }).catch(this.ports.logError);
     };
     handle = await openClient(this.ports, this.session, {
-      onUnauthorized: () => runIfOpen(() => this.endSession({ isExpired: true })),
+      onUnauthorized: () => runIfOpen(() => this.handleUnauthorized()),
       onStorageFailure: (error) => runIfOpen(() => Promise.reject(error)),
     });
     this.handle = handle;
@@ -119,6 +129,7 @@ class SessionController implements RegnalApp {
   private async signOutSession(): Promise<void> {
     const { handle, session } = this;
     if (!session) return;
+    if ((await this.fetchAccountStatus()) === 'deleted') return this.deleteLocalAccount(session);
     await handle?.flushChanges();
     const hasSentEverything = handle?.hasSentEverything() ?? false;
     await this.endSession({ isExpired: false });
@@ -127,6 +138,36 @@ class SessionController implements RegnalApp {
       await this.ports.storage.deleteUserStorage(session.account.id);
     }
     await this.revokeSession(session);
+  }
+
+  /** If the status is unknown, the session stays open, and the next sync's 401 asks again. */
+  private async handleUnauthorized(): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    const status = await this.fetchAccountStatus();
+    if (status === 'deleted') await this.deleteLocalAccount(session);
+    else if (status === 'active') await this.endSession({ isExpired: true });
+  }
+
+  /** Asks only if this device requested the deletion, so that no answer alone can erase data. */
+  private async fetchAccountStatus(): Promise<'active' | 'deleted' | 'unknown'> {
+    if (!this.session?.isDeletionRequested) return 'active';
+    try {
+      const path = { id: this.session.account.id };
+      const { data } = await getAccountStatus({ ...this.publicApi, path });
+      return data.isDeleted ? 'deleted' : 'active';
+    } catch (error) {
+      if (isTransientError(error)) return 'unknown';
+      this.ports.logError(error);
+      return 'active';
+    }
+  }
+
+  /** The session is deleted last, so that the next launch finishes an interrupted deletion. */
+  private async deleteLocalAccount({ account }: Session): Promise<void> {
+    await this.closeClient({ phase: 'signedOut', isExpired: false }, true);
+    await this.ports.storage.deleteUserStorage(account.id);
+    await this.endSession({ isExpired: false });
   }
 
   private async endSession({ isExpired }: { isExpired: boolean }): Promise<void> {
