@@ -40,6 +40,15 @@ describeMusicContract('The iOS music port', { createHarness, hasPlaylists: true 
 describe('the iOS music port', () => {
   const request = { method: 'GET', path: '/v1/me/library/songs?fields[library-songs]=name' };
 
+  it('reports no song as unavailable under another Apple Account', async () => {
+    const { music } = createHarness();
+    const items = [{ entryId: 'i.foreign', libraryId: 'i.foreign' }];
+
+    const rejectedItems = await music.player.loadQueue(items, 0);
+
+    expect(rejectedItems).toEqual([{ entryId: 'i.foreign', reason: 'unresolved' }]);
+  });
+
   it('percent-encodes the brackets of a query', async () => {
     const { music, musicModule } = createHarness();
     const sendRequest = jest.spyOn(musicModule, 'sendRequest');

@@ -8,6 +8,7 @@ import type {
 } from '@regnal/core/ports';
 import { z } from 'zod';
 
+import { findRejectedItems, parseBody } from '../apple-music-lookup';
 import type { DeveloperTokenCache } from './developer-token-cache';
 import type { MusicKitEnvironment } from './musickit-environment';
 import type { MusicKitSession } from './musickit-session';
@@ -23,23 +24,6 @@ const ACCOUNT_REQUEST: AppleMusicRequest = {
 const accountSchema = z.object({
   meta: z.object({ subscription: z.object({ active: z.boolean() }) }),
 });
-const songListSchema = z.object({
-  data: z.array(
-    z.object({
-      id: z.string(),
-      attributes: z.object({ playParams: z.object({}).optional() }).optional(),
-    }),
-  ),
-});
-
-function parseBody<T>(schema: z.ZodType<T>, { status, body }: AppleMusicResponse): T {
-  const result = schema.safeParse(body);
-  if (result.success) return result.data;
-  const code = status === 403 ? 'music_unauthorized' : 'music_request_failed';
-  throw new AppError(code, `Unexpected Apple Music response with status ${status}`, {
-    cause: result.error,
-  });
-}
 
 /**
  * Calls the Apple Music API with MusicKit's tokens. It uses `fetch`, because MusicKit's own
@@ -77,21 +61,8 @@ export class MusicKitApi {
     return { canPlay: meta.subscription.active, isSyncLibraryEnabled: true };
   }
 
-  /**
-   * Looks up at most 100 `items`. An absent song is `unresolved`, not `unavailable`: every song is
-   * absent if the listener authorized another Apple Account, and that must not empty the reign.
-   */
-  async findRejectedItems(items: readonly QueueItem[]): Promise<RejectedItem[]> {
-    if (items.length === 0) return [];
-    const ids = items.map((item) => encodeURIComponent(item.libraryId)).join(',');
-    const path = `/v1/me/library/songs?ids=${ids}`;
-    const { data } = parseBody(songListSchema, await this.sendRequest({ method: 'GET', path }));
-    const songsById = new Map(data.map((song) => [song.id, song]));
-    return items.flatMap(({ entryId, libraryId }): RejectedItem[] => {
-      const attributes = songsById.get(libraryId)?.attributes;
-      if (!attributes) return [{ entryId, reason: 'unresolved' }];
-      return attributes.playParams ? [] : [{ entryId, reason: 'unavailable' }];
-    });
+  findRejectedItems(items: readonly QueueItem[]): Promise<RejectedItem[]> {
+    return findRejectedItems(items, (request) => this.sendRequest(request));
   }
 
   private async fetchResponse(
