@@ -36,3 +36,14 @@ export async function filterInBatches<T>(
   await forEachInBatches(items, (item) => predicate(item) && matches.push(item));
   return matches;
 }
+
+/** Returns the `items` that are not in `excludedItems`, with `forEachInBatches`. */
+export async function subtractInBatches<T>(
+  items: readonly T[],
+  excludedItems: readonly T[],
+): Promise<T[]> {
+  if (items.length === 0) return [];
+  const excluded = new Set<T>();
+  await forEachInBatches(excludedItems, (item) => excluded.add(item));
+  return filterInBatches(items, (item) => !excluded.has(item));
+}

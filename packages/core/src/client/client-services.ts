@@ -73,6 +73,10 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     onOrderChange: () => playback.handleOrderChange(),
   });
   const reignBuilder = new ReignBuilder({ reign, database, clock, getRandomBytes });
+  const listReignLibraryIds = async (): Promise<string[]> => {
+    await waitUntilLoaded();
+    return reign.listEligibleLibraryIds();
+  };
 
   const library = new LibraryService({
     appleMusic,
@@ -80,6 +84,7 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     storage,
     clock,
     getReignSongCount: () => reign.store.getState().current?.totalEntryCount ?? 0,
+    listReignLibraryIds,
     listUnavailableLibraryIds: async () => {
       await waitUntilLoaded();
       return reign.unavailable.get().libraryIds;
@@ -143,6 +148,7 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     library,
     records: storage.records,
     clock,
+    listReignLibraryIds,
     getSentences: () => repository.store.getState().sentences,
     recordObservations,
   });

@@ -1,5 +1,6 @@
 import { flushMicrotasks } from '@regnal/dev/fakes';
 import { LibraryHarness } from '@regnal/dev/mock-apple-music/library-harness';
+import { createTestPhone, TestPhone } from '@regnal/dev/test-client';
 import fc from 'fast-check';
 
 const MINUTE_MS = 60_000;
@@ -348,6 +349,20 @@ describe('a re-scan', () => {
       previousCount: 100,
       foundCount: 50,
     });
+  });
+
+  test('on a second phone asks before taking the larger library of another Apple Account', async () => {
+    const firstPhone = await createTestPhone(50);
+    const phone = new TestPhone(0);
+    phone.mock.createLibrary({ songCount: 60, seed: 2 });
+    const reign = { ...firstPhone.server.getReign(), baseOrder: firstPhone.baseOrder };
+    phone.server.queueState({ reign });
+    await phone.launch();
+
+    await phone.signIn();
+
+    expect(phone.client.library.store.getState().scan.type).toBe('needsConfirmation');
+    expect(phone.counter).toBe('0/50');
   });
 });
 

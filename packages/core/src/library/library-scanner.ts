@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppleMusicApiClient } from '../apple-music';
-import { TaskQueue } from '../async';
+import { subtractInBatches, TaskQueue } from '../async';
 import { AppError, getErrorCode } from '../errors';
 import type { ClockPort } from '../ports';
 import type { LibraryCopy } from './library-copy';
@@ -20,6 +20,8 @@ export interface ScanOptions {
   clock: ClockPort;
   /** The songs that the account's reign knows as available: the baseline of a first scan. */
   getReignSongCount: () => number;
+  /** Lists the songs that the reign can play. A first scan has nothing else to compare IDs with. */
+  listReignLibraryIds?: () => Promise<string[]>;
   /** Runs before the scan is recorded as done, so a crash can repeat it. */
   applyCompleteScan: (playableLibraryIds: string[]) => Promise<void>;
 }
@@ -119,7 +121,7 @@ export class LibraryScanner {
 
     const previousCount = this.copy.record.appliedScan?.summary.songCount ?? getReignSongCount();
     const foundCount = listing.playableIds.length;
-    const unseenCount = (await this.copy.listUnseenIds()).playableIds.length;
+    const unseenCount = await this.countUnseenSongs(listing);
     // Additions can hide deletions from the total, and withdrawals are seen but lower the total.
     const removedCount = Math.min(previousCount, Math.max(unseenCount, previousCount - foundCount));
 
@@ -129,6 +131,13 @@ export class LibraryScanner {
     } else {
       await this.applyListing(listing, foundCount - previousCount + removedCount, removedCount);
     }
+  }
+
+  /** Under another Apple Account every known song is unseen, whatever the library's size. */
+  private async countUnseenSongs({ playableIds }: CompleteListing): Promise<number> {
+    if (this.copy.record.appliedScan) return (await this.copy.listUnseenIds()).playableIds.length;
+    const reignIds = (await this.options.listReignLibraryIds?.()) ?? [];
+    return (await subtractInBatches(reignIds, playableIds)).length;
   }
 
   private async applyListing(

@@ -12,6 +12,8 @@ import { isLargeLoss, requireSyncedLibrary, type SubscriptionSource } from './li
 const DAY_MS = 24 * 3_600_000;
 /** Results are recorded after each batch, so an interrupted check of many rows keeps its work. */
 const LOOKUP_BATCH_SIZE = 1_000;
+/** The most songs that one request looks up. */
+const REIGN_SAMPLE_SIZE = 100;
 
 const STRIKE_COLLECTION = 'verifiedStrikes';
 const verifiedStrikeSchema = z.object({
@@ -36,6 +38,8 @@ export interface SentenceCheckerOptions {
   library: LibraryService;
   records: RecordStore;
   clock: ClockPort;
+  /** Lists the songs that the reign can play, in shuffled order. */
+  listReignLibraryIds: () => Promise<string[]>;
   getSentences: () => readonly SentenceRow[];
   recordObservations: (observations: ObservedSentence[]) => Promise<void>;
 }
@@ -139,8 +143,8 @@ export class SentenceChecker {
   }
 
   /**
-   * False while the library is empty, or has lost far more than its sentenced songs, until the
-   * listener accepts a scan that says so.
+   * False while the library is empty, belongs to another Apple Account, or has lost far more than
+   * its sentenced songs, until the listener accepts a scan that says so.
    */
   private async isAbsenceCredible(awaitingCount: number): Promise<boolean> {
     const { appleMusic, music, library, getSentences } = this.options;
@@ -148,6 +152,7 @@ export class SentenceChecker {
     const { totalCount } = await appleMusic.getChangeMarker('interactive');
     const { lastScan } = library.store.getState();
     if (totalCount === 0) return lastScan?.songCount === 0;
+    if (await this.isForeignLibrary()) return false;
     if (!lastScan) return true;
 
     const struckSinceScanCount = getSentences().filter(
@@ -155,6 +160,13 @@ export class SentenceChecker {
     ).length;
     const lostCount = lastScan.songCount - totalCount - awaitingCount - struckSinceScanCount;
     return !isLargeLoss(lostCount, lastScan.songCount);
+  }
+
+  /** Library IDs differ between Apple Accounts, so another one has none of the reign's songs. */
+  private async isForeignLibrary(): Promise<boolean> {
+    const { appleMusic, listReignLibraryIds } = this.options;
+    const sampleIds = (await listReignLibraryIds()).slice(0, REIGN_SAMPLE_SIZE);
+    return sampleIds.length > 0 && (await appleMusic.getSongs(sampleIds)).length === 0;
   }
 
   /** Leaves out the `rows` whose state changed while they were being checked. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SentenceState } from '../api';
-import { forEachInBatches, TaskQueue, yieldToEventLoop } from '../async';
+import { filterInBatches, forEachInBatches, TaskQueue, yieldToEventLoop } from '../async';
 import { AppError } from '../errors';
 import type { RandomByteSource } from '../ports';
 import type { SentenceStoreState } from '../sentences/types';
@@ -185,10 +185,12 @@ export class LocalReign {
     );
   }
 
-  getExcludedLibraryIds(): Set<string> {
-    const libraryIds = new Set(this.sentenceState.banishedLibraryIds);
-    for (const libraryId of this.unavailable.get().libraryIds) libraryIds.add(libraryId);
-    return libraryIds;
+  /** Returns those `libraryIds` that are neither banished nor unavailable. */
+  listEligibleLibraryIds(
+    libraryIds: readonly string[] = this.listKnownLibraryIds(),
+  ): Promise<string[]> {
+    const excludedLibraryIds = this.getExcludedLibraryIds();
+    return filterInBatches(libraryIds, (libraryId) => !excludedLibraryIds.has(libraryId));
   }
 
   /** Returns every song that this reign has heard of, eligible or not. */
@@ -230,6 +232,12 @@ export class LocalReign {
 
   private get sentenceState(): SentenceStoreState {
     return this.options.sentenceStore.getState();
+  }
+
+  private getExcludedLibraryIds(): Set<string> {
+    const libraryIds = new Set(this.sentenceState.banishedLibraryIds);
+    for (const libraryId of this.unavailable.get().libraryIds) libraryIds.add(libraryId);
+    return libraryIds;
   }
 
   private listSentencedLibraryIds(states: readonly SentenceState[]): string[] {

@@ -1,4 +1,4 @@
-import { filterInBatches, forEachInBatches, yieldToEventLoop } from '../async';
+import { filterInBatches, subtractInBatches, yieldToEventLoop } from '../async';
 import { generateUuid } from '../ids';
 import type { ClockPort, RandomByteSource } from '../ports';
 import { shuffleItems } from '../shuffle';
@@ -38,13 +38,7 @@ export class ReignBuilder {
       // Songs that left during the previous reign stay listed, or a device that is still in that
       // reign would carry them into this one.
       const knownIds = reign.listKnownLibraryIds().concat(reign.unavailable.get().libraryIds);
-      const playableIds = new Set<string>();
-      await forEachInBatches(playableLibraryIds, (libraryId) => playableIds.add(libraryId));
-      const missingIds = await filterInBatches(
-        knownIds,
-        (libraryId) => !playableIds.has(libraryId),
-      );
-      this.replaceUnavailableSongs(new Set(missingIds));
+      this.replaceUnavailableSongs(new Set(await subtractInBatches(knownIds, playableLibraryIds)));
 
       await yieldToEventLoop();
       reign.insertMissingSongs(
@@ -69,8 +63,7 @@ export class ReignBuilder {
   private async createReign(libraryIds: readonly string[]): Promise<boolean> {
     const { reign, database, clock, getRandomBytes } = this.options;
     await yieldToEventLoop();
-    const excludedLibraryIds = reign.getExcludedLibraryIds();
-    const eligibleIds = await filterInBatches(libraryIds, (id) => !excludedLibraryIds.has(id));
+    const eligibleIds = await reign.listEligibleLibraryIds(libraryIds);
     if (eligibleIds.length === 0) return false;
     const unavailableIds = new Set(reign.unavailable.get().libraryIds);
     const carriedIds = await filterInBatches(libraryIds, (id) => unavailableIds.has(id));
