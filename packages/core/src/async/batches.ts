@@ -1,5 +1,5 @@
 /** This many set or map operations take well under 100 ms without a JIT compiler. */
-const BATCH_SIZE = 20_000;
+export const BATCH_SIZE = 20_000;
 
 export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
   const chunks: T[][] = [];

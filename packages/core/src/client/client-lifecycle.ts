@@ -28,7 +28,7 @@ export class ClientLifecycle {
   /** Call once the stored state has loaded. */
   start(): void {
     this.isStarted = true;
-    const { account, purchases, musicAccess, reign, library, playlists, sentences, sync } =
+    const { account, purchases, musicAccess, reign, library, playlists, repository, sync } =
       this.services;
     const { device } = this.ports;
     purchases?.start();
@@ -46,10 +46,7 @@ export class ClientLifecycle {
       library.store.subscribe((state, previous) => {
         if (state.lastScan !== previous.lastScan) this.requestLibraryCheck();
       }),
-      sentences.store.subscribe(({ banishedLibraryIds }, previous) => {
-        const hasNewSentence =
-          banishedLibraryIds !== previous.banishedLibraryIds &&
-          [...banishedLibraryIds].some((id) => !previous.banishedLibraryIds.has(id));
+      repository.subscribeToSongs(({ hasNewSentence }) => {
         if (hasNewSentence && this.canCheckLibrary()) {
           this.runInBackground(this.services.sentenceChecker.checkDuplicates());
         }

@@ -68,7 +68,7 @@ export async function createClientServices(context: ClientContext): Promise<Clie
   const reign: LocalReign = new LocalReign({
     database,
     records: await openReignRecords(database),
-    sentenceStore: repository.store,
+    sentences: repository,
     getRandomBytes,
     onOrderChange: () => playback.handleOrderChange(),
   });
@@ -150,13 +150,14 @@ export async function createClientServices(context: ClientContext): Promise<Clie
     clock,
     listReignLibraryIds,
     getSentences: () => repository.store.getState().sentences,
+    findRow: (sentenceId) => repository.findRow(sentenceId),
     recordObservations,
   });
   const playlists = new PlaylistReconciler({
     playlists: music.playlists,
     records: storage.records,
     clock,
-    sentenceStore: repository.store,
+    sentences: repository,
     isOnline: () => sync.store.getState().status !== 'offline',
     recordObservations,
     logError,

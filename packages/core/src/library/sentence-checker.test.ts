@@ -35,6 +35,7 @@ async function setUp({ songCount = 50, rowCount = 3, getChanges = () => ({}) } =
       listReignLibraryIds: async () =>
         harness.appliedScans.at(-1).filter((id) => !rows.some((row) => row.libraryId === id)),
       getSentences: () => rows.map((row) => ({ ...row })),
+      findRow: (sentenceId) => rows.find((row) => row.id === sentenceId),
       recordObservations: async (items) => {
         for (const { sentenceId, observation } of items) {
           const { observedAt, ...facts } = observation;

@@ -41,6 +41,7 @@ export interface SentenceCheckerOptions {
   /** Lists the songs that the reign can play, in shuffled order. */
   listReignLibraryIds: () => Promise<string[]>;
   getSentences: () => readonly SentenceRow[];
+  findRow: (sentenceId: string) => SentenceRow | undefined;
   recordObservations: (observations: ObservedSentence[]) => Promise<void>;
 }
 
@@ -174,10 +175,8 @@ export class SentenceChecker {
     rows: SentenceRow[],
     getObservation: (row: SentenceRow) => SentenceObservation,
   ): Promise<void> {
-    if (rows.length === 0) return;
-    const states = new Map(this.options.getSentences().map((row) => [row.id, row.state]));
     const observations = rows
-      .filter((row) => states.get(row.id) === row.state)
+      .filter((row) => this.options.findRow(row.id)?.state === row.state)
       .map((row) => ({ sentenceId: row.id, observation: getObservation(row) }));
     if (observations.length > 0) await this.options.recordObservations(observations);
   }

@@ -1,4 +1,4 @@
-import type { SentenceStoreState } from '../sentences/types';
+import type { SentenceSource } from '../sentences';
 import type { PlaylistKind } from './types';
 
 /** A revision names one change of the register, such as one sentence or its revocation. */
@@ -14,63 +14,66 @@ export interface PlaylistWrite {
  */
 export type ConfirmedRevisions = ReadonlyMap<string, string | null>;
 
-export interface PlaylistPlan {
-  writes: PlaylistWrite[];
-  /** The songs to forget with no call: they are struck, or their removal is settled. */
-  obsoleteIds: string[];
+/** An entry to delete from `ConfirmedRevisions` with no call: it is struck, or its removal is settled. */
+interface ObsoleteEntry {
+  type: 'obsolete';
+  libraryId: string;
 }
+
+export type PlaylistStep = PlaylistWrite | ObsoleteEntry;
 
 const REMOVED_PREFIX = 'removed:';
 
-/** Returns the writes that the register asks for, whether or not they are done. */
-function listExpectedWrites(
+/** Returns the write that the song's sentences or pardon ask for, whether or not it is done. */
+function findExpectedWrite(
   kind: PlaylistKind,
-  sentenceState: SentenceStoreState,
-): PlaylistWrite[] {
+  sentences: SentenceSource,
+  libraryId: string,
+): PlaylistWrite | undefined {
+  const { pardons, banishedLibraryIds } = sentences.store.getState();
   if (kind === 'pardoned') {
-    return Array.from(sentenceState.pardons.values(), ({ libraryId, pardonedAt }) => ({
-      type: 'add',
-      libraryId,
-      revision: `added:${Date.parse(pardonedAt)}`,
-    }));
+    const pardon = pardons.get(libraryId);
+    return pardon && { type: 'add', libraryId, revision: `added:${Date.parse(pardon.pardonedAt)}` };
   }
-  const writes = new Map<string, PlaylistWrite>();
-  for (const { id, libraryId, state, isPlaylistUpdated } of sentenceState.sentences) {
-    if (state === 'awaiting') {
-      writes.set(libraryId, { type: 'add', libraryId, revision: `added:${id}` });
-    } else if (!isPlaylistUpdated && !sentenceState.banishedLibraryIds.has(libraryId)) {
-      // Another phone may have added this entry, so it needs removal even if it is unknown here.
-      // Rows are sorted newest first, and the newest revocation is the revision.
-      if (writes.has(libraryId)) continue;
-      writes.set(libraryId, { type: 'remove', libraryId, revision: REMOVED_PREFIX + id });
-    }
+  const rows = sentences.listSongRows(libraryId);
+  if (banishedLibraryIds.has(libraryId)) {
+    const awaitingRow = rows.find((row) => row.state === 'awaiting');
+    return awaitingRow && { type: 'add', libraryId, revision: `added:${awaitingRow.id}` };
   }
-  return [...writes.values()];
+  // Another phone may have added this entry, so it needs removal even if it is unknown here.
+  // Rows are sorted newest first, and the newest revocation is the revision.
+  const sparedRow = rows.find((row) => !row.isPlaylistUpdated);
+  return sparedRow && { type: 'remove', libraryId, revision: REMOVED_PREFIX + sparedRow.id };
 }
 
-/** Returns what remains to be done for the playlist of `kind` to match `sentenceState`. */
-export function planPlaylist(
+/** Returns what remains to be done for one song in the playlist of `kind`. */
+export function planSong(
   kind: PlaylistKind,
-  sentenceState: SentenceStoreState,
+  sentences: SentenceSource,
   confirmedRevisions: ConfirmedRevisions,
-): PlaylistPlan {
-  const expectedWrites = listExpectedWrites(kind, sentenceState);
-  const writes = expectedWrites.filter(
-    ({ libraryId, revision }) => confirmedRevisions.get(libraryId) !== revision,
-  );
-  const expectedIds = new Set(expectedWrites.map((write) => write.libraryId));
-  const unexpectedEntries = [...confirmedRevisions].filter(([id]) => !expectedIds.has(id));
-  const obsoleteIds: string[] = [];
-  if (unexpectedEntries.length === 0) return { writes, obsoleteIds };
+  libraryId: string,
+): PlaylistStep | undefined {
+  const revision = confirmedRevisions.get(libraryId);
+  const expectedWrite = findExpectedWrite(kind, sentences, libraryId);
+  if (expectedWrite) return expectedWrite.revision === revision ? undefined : expectedWrite;
+  if (revision === undefined) return undefined;
 
-  const struckIds = new Set(
-    sentenceState.sentences.filter((row) => row.state === 'struck').map((row) => row.libraryId),
-  );
-  for (const [libraryId, revision] of unexpectedEntries) {
-    // Deleting a song removes its entries, and a write could add it to the library again.
-    if (struckIds.has(libraryId) || revision?.startsWith(REMOVED_PREFIX))
-      obsoleteIds.push(libraryId);
-    else writes.push({ type: 'remove', libraryId, revision: REMOVED_PREFIX });
-  }
-  return { writes, obsoleteIds };
+  // Deleting a song removes its entries, and a write could add it to the library again.
+  const isStruck = sentences.listSongRows(libraryId).some((row) => row.state === 'struck');
+  if (isStruck || revision?.startsWith(REMOVED_PREFIX)) return { type: 'obsolete', libraryId };
+  return { type: 'remove', libraryId, revision: REMOVED_PREFIX };
+}
+
+/** Returns every song for which `planSong` can find a step. */
+export function listPlannedLibraryIds(
+  kind: PlaylistKind,
+  sentences: SentenceSource,
+  confirmedRevisions: ConfirmedRevisions,
+): string[] {
+  const state = sentences.store.getState();
+  const libraryIds =
+    kind === 'pardoned'
+      ? state.pardons.keys()
+      : state.sentences.filter((row) => row.state !== 'struck').map((row) => row.libraryId);
+  return [...libraryIds, ...confirmedRevisions.keys()];
 }

@@ -1,7 +1,13 @@
 import { getErrorCode } from '../errors';
-import type { SentenceStoreState } from '../sentences/types';
-import { planPlaylist, type PlaylistWrite } from './playlist-plan';
+import type { SentenceSource } from '../sentences';
+import {
+  listPlannedLibraryIds,
+  planSong,
+  type PlaylistStep,
+  type PlaylistWrite,
+} from './playlist-plan';
 import type { PlaylistWriter } from './playlist-writer';
+import { SongWorklist } from './song-worklist';
 import type { PlaylistWriteStatus } from './types';
 
 /** By failure count. Batches shrink, so that a song that Apple refuses ends up failing alone. */
@@ -15,7 +21,7 @@ function getWriteKey({ type, libraryId }: PlaylistWrite): string {
 
 export interface PlaylistQueueOptions {
   writer: PlaylistWriter;
-  getSentenceState: () => SentenceStoreState;
+  sentences: SentenceSource;
   handleError: (error: unknown) => void;
 }
 
@@ -25,12 +31,22 @@ export class PlaylistQueue {
   private readonly failureCounts = new Map<string, number>();
   /** The keys of the writes that wait for the next retry. */
   private readonly deferredKeys = new Set<string>();
+  private readonly worklist = new SongWorklist();
 
   constructor(private readonly options: PlaylistQueueOptions) {}
 
-  listWrites(): PlaylistWrite[] {
+  /** Call with each song whose sentences or pardon have changed. */
+  addSongs(libraryIds: Iterable<string>): void {
+    this.worklist.addSongs(libraryIds);
+  }
+
+  addAllSongs(): void {
     const { kind, confirmedRevisions } = this.options.writer.record;
-    return planPlaylist(kind, this.options.getSentenceState(), confirmedRevisions).writes;
+    this.addSongs(listPlannedLibraryIds(kind, this.options.sentences, confirmedRevisions));
+  }
+
+  listWrites(): PlaylistWrite[] {
+    return this.planSteps().filter((step) => step.type !== 'obsolete');
   }
 
   getStatus(write: PlaylistWrite): PlaylistWriteStatus {
@@ -45,24 +61,38 @@ export class PlaylistQueue {
 
   /** Tries each write that is not waiting for a retry. Returns whether any of them failed. */
   async sendWrites(): Promise<boolean> {
-    const { writer, getSentenceState } = this.options;
-    const { record } = writer;
+    const { writer } = this.options;
     let failedBatchCount = 0;
     // Each batch is planned anew, so a song that is struck or spared meanwhile is not sent.
     while (failedBatchCount < MAX_FAILED_BATCH_COUNT) {
-      const plan = planPlaylist(record.kind, getSentenceState(), record.confirmedRevisions);
-      if (plan.obsoleteIds.length > 0) await record.deleteEntries(plan.obsoleteIds);
-      const batch = this.selectBatch(plan.writes);
+      const obsoleteEntries = this.planSteps().filter((step) => step.type === 'obsolete');
+      if (obsoleteEntries.length > 0) {
+        const obsoleteIds = obsoleteEntries.map(({ libraryId }) => libraryId);
+        await writer.record.deleteEntries(obsoleteIds);
+        this.addSongs(obsoleteIds);
+      }
+      const batch = this.selectBatch(this.listWrites());
       if (!batch) break;
       try {
         await writer.writeBatch(batch.type, batch.writes);
         for (const write of batch.writes) this.failureCounts.delete(getWriteKey(write));
+        // A song that changed back during the write has left the worklist, and needs the reverse.
+        this.addSongs(batch.writes.map(({ libraryId }) => libraryId));
       } catch (error) {
         failedBatchCount += 1;
         this.recordFailure(batch.writes, error);
+        // If the playlist was deleted, every entry has to be written again.
+        this.addAllSongs();
       }
     }
     return failedBatchCount > 0;
+  }
+
+  private planSteps(): PlaylistStep[] {
+    const { kind, confirmedRevisions } = this.options.writer.record;
+    return this.worklist.collectWork((libraryId) =>
+      planSong(kind, this.options.sentences, confirmedRevisions, libraryId),
+    );
   }
 
   /** Selects among the writes that have failed least, so that none can block the others. */

@@ -9,6 +9,25 @@ import { PLAYLIST_NAMES } from './types';
 const MINUTE_MS = 60_000;
 const SERVER_ERROR = { type: 'status', status: 500 };
 
+/** Follows `store`, and reports only the songs that changed, as the repository does. */
+function createSentenceSource(store) {
+  const listRecords = ({ sentences, pardons }) => [...sentences, ...pardons.values()];
+  return {
+    store,
+    listSongRows: (libraryId) =>
+      store.getState().sentences.filter((row) => row.libraryId === libraryId),
+    subscribeToSongs: (listener) =>
+      store.subscribe((state, previous) => {
+        const records = new Set(listRecords(state));
+        const previousRecords = new Set(listRecords(previous));
+        const changedRecords = [...records, ...previousRecords].filter(
+          (record) => records.has(record) !== previousRecords.has(record),
+        );
+        listener({ libraryIds: new Set(changedRecords.map((record) => record.libraryId)) });
+      }),
+  };
+}
+
 /** A register, a mock library and a device. `launch` starts a reconciler on them. */
 function setUp(libraryOptions = {}) {
   const clock = new FakeClock();
@@ -69,7 +88,8 @@ function setUp(libraryOptions = {}) {
   }
   async function launch(overrides = {}) {
     const { records } = await storage.openUserStorage('user');
-    const options = { playlists, records, clock, sentenceStore, recordObservations, logError };
+    const sentences = createSentenceSource(sentenceStore);
+    const options = { playlists, records, clock, sentences, recordObservations, logError };
     const reconciler = new PlaylistReconciler({ isOnline: () => true, ...options, ...overrides });
     await reconciler.start();
     await flushMicrotasks();
@@ -153,6 +173,19 @@ describe('following the register', () => {
 
     expect(library.getRequestCounts().total).toBe(0);
     expect(getStatuses(reconciler)).toEqual({});
+  });
+
+  test('a pardon that is deleted just as its write begins leaves no entry', async () => {
+    const { ids, storage, launch, setPardons, listEntries } = setUp();
+    await launch();
+    storage.onBeforeWrite = () => {
+      storage.onBeforeWrite = null;
+      void setPardons();
+    };
+
+    await setPardons(ids[0]);
+
+    expect(listEntries('pardoned')).toEqual([[]]);
   });
 
   test('250 songs take three calls', async () => {

@@ -1,14 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { CoalescedTask, RetryTimer } from '../async';
+import { CoalescedTask, RetryTimer, yieldToEventLoop } from '../async';
 import { AppError } from '../errors';
 import type { ObservedSentence } from '../library';
 import type { ClockPort, PlaylistPort, RecordStore, Unsubscribe } from '../ports';
-import type { SentenceRow, SentenceStoreState } from '../sentences/types';
+import { ROW_BATCH_SIZE, type SentenceSource } from '../sentences';
+import type { SentenceRow } from '../sentences/types';
 import { PlaylistQueue } from './playlist-queue';
 import { PlaylistRecord } from './playlist-record';
 import { PlaylistWriter } from './playlist-writer';
+import { SongWorklist } from './song-worklist';
 import type { PlaylistKind, PlaylistState, PlaylistWriteStatus } from './types';
 
 const PLAYLIST_KINDS: PlaylistKind[] = ['banished', 'pardoned'];
@@ -18,7 +20,7 @@ export interface PlaylistReconcilerOptions {
   playlists: PlaylistPort | null;
   records: RecordStore;
   clock: ClockPort;
-  sentenceStore: StoreApi<SentenceStoreState>;
+  sentences: SentenceSource;
   recordObservations: (observations: ObservedSentence[]) => Promise<void>;
   logError: (error: unknown) => void;
   /** While it returns false nothing is sent, so a lost connection does not count as a failure. */
@@ -40,11 +42,13 @@ export class PlaylistReconciler {
   private readonly retryTimer: RetryTimer;
   /** The row states reported as updated, so that a refused report is not sent in a loop. */
   private readonly reportedKeys = new Set<string>();
+  /** The songs that may have a row for which `isPlaylistOutdated` holds. */
+  private readonly outdatedSongs = new SongWorklist();
   private unsubscribe: Unsubscribe | null = null;
   private isStopped = false;
 
   constructor(private readonly options: PlaylistReconcilerOptions) {
-    const { playlists, records, clock, sentenceStore } = options;
+    const { playlists, records, clock, sentences } = options;
     this.retryTimer = new RetryTimer(clock, () => void this.reconcile());
     if (!playlists) return;
     for (const kind of PLAYLIST_KINDS) {
@@ -54,7 +58,7 @@ export class PlaylistReconciler {
         kind,
         new PlaylistQueue({
           writer: new PlaylistWriter(record, playlists, clock),
-          getSentenceState: sentenceStore.getState,
+          sentences,
           handleError: (error) => this.handleWriteError(error),
         }),
       );
@@ -65,13 +69,13 @@ export class PlaylistReconciler {
   async start(): Promise<void> {
     await Promise.all(this.playlistRecords.map((record) => record.load()));
     if (this.isStopped) return;
-    this.unsubscribe = this.options.sentenceStore.subscribe((state, previous) => {
-      const hasChanged =
-        state.isLoaded !== previous.isLoaded ||
-        state.sentences !== previous.sentences ||
-        state.pardons !== previous.pardons;
-      if (hasChanged) void this.scheduleUpdate();
-    });
+    const { sentences } = this.options;
+    const outdatedRows = sentences.store.getState().sentences.filter(isPlaylistOutdated);
+    this.outdatedSongs.addSongs(outdatedRows.map((row) => row.libraryId));
+    for (const queue of this.queues.values()) queue.addAllSongs();
+    this.unsubscribe = sentences.subscribeToSongs(
+      ({ libraryIds }) => void this.handleSongChanges(libraryIds),
+    );
     void this.scheduleUpdate();
   }
 
@@ -90,12 +94,19 @@ export class PlaylistReconciler {
   }
 
   private get isActive(): boolean {
-    const { isLoaded } = this.options.sentenceStore.getState();
+    const { isLoaded } = this.options.sentences.store.getState();
     return isLoaded && this.unsubscribe !== null && !this.isStopped;
   }
 
   private allowRetries(): void {
     for (const queue of this.queues.values()) queue.allowRetries();
+  }
+
+  private async handleSongChanges(libraryIds: ReadonlySet<string>): Promise<void> {
+    this.outdatedSongs.addSongs(libraryIds);
+    for (const queue of this.queues.values()) queue.addSongs(libraryIds);
+    if (libraryIds.size > ROW_BATCH_SIZE) await yieldToEventLoop();
+    await this.scheduleUpdate();
   }
 
   private async scheduleUpdate(): Promise<void> {
@@ -134,7 +145,7 @@ export class PlaylistReconciler {
 
   /** Tells the server, and so the other clients, which rows the playlist now reflects. */
   private async reportUpdatedRows(): Promise<void> {
-    const { sentenceStore, clock, recordObservations } = this.options;
+    const { clock, recordObservations } = this.options;
     const getKey = (row: SentenceRow): string => `${row.id}:${row.state}:${row.stateChangedAt}`;
     const outstandingIds = new Set(
       this.queues
@@ -142,14 +153,9 @@ export class PlaylistReconciler {
         ?.listWrites()
         .map((write) => write.libraryId),
     );
-    const rows = sentenceStore
-      .getState()
-      .sentences.filter(
-        (row) =>
-          isPlaylistOutdated(row) &&
-          !outstandingIds.has(row.libraryId) &&
-          !this.reportedKeys.has(getKey(row)),
-      );
+    const rows = this.listOutdatedRows().filter(
+      (row) => !outstandingIds.has(row.libraryId) && !this.reportedKeys.has(getKey(row)),
+    );
     if (rows.length === 0) return;
 
     const observedAt = new Date(clock.now()).toISOString();
@@ -162,11 +168,18 @@ export class PlaylistReconciler {
     for (const row of rows) this.reportedKeys.add(getKey(row));
   }
 
+  private listOutdatedRows(): SentenceRow[] {
+    const findOutdatedRows = (libraryId: string): SentenceRow[] | undefined => {
+      const rows = this.options.sentences.listSongRows(libraryId).filter(isPlaylistOutdated);
+      return rows.length > 0 ? rows : undefined;
+    };
+    return this.outdatedSongs.collectWork(findOutdatedRows).flat();
+  }
+
   private publishStatuses(): void {
     const writeStatuses = new Map<string, PlaylistWriteStatus>();
     if (!this.options.playlists) {
-      const rows = this.options.sentenceStore.getState().sentences.filter(isPlaylistOutdated);
-      for (const row of rows) writeStatuses.set(row.libraryId, 'pending');
+      for (const row of this.listOutdatedRows()) writeStatuses.set(row.libraryId, 'pending');
     }
     for (const queue of this.queues.values()) {
       for (const write of queue.listWrites()) {

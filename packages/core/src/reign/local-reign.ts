@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SentenceState } from '../api';
 import { filterInBatches, forEachInBatches, TaskQueue, yieldToEventLoop } from '../async';
 import { AppError } from '../errors';
 import type { RandomByteSource } from '../ports';
-import type { SentenceStoreState } from '../sentences/types';
+import type { SentenceSource } from '../sentences';
 import type { StoredValue, UserDatabase } from '../storage';
 import { readBaseOrder } from './base-order-storage';
 import { getLibraryId, type Entry } from './entry';
@@ -25,7 +24,7 @@ const RECENT_SONG_COUNT = 50;
 interface LocalReignOptions {
   database: UserDatabase;
   records: ReignRecords;
-  sentenceStore: StoreApi<SentenceStoreState>;
+  sentences: SentenceSource;
   getRandomBytes: RandomByteSource;
   /** Called when the remaining entries change other than by an ordinary advance. */
   onOrderChange(): void;
@@ -118,11 +117,10 @@ export class LocalReign {
     return newEntryIds;
   }
 
-  /** Returns whether any event is new here; if so, the order needs a rebuild. */
-  addInsertedEvents(entries: readonly Entry[]): boolean {
+  /** Call `rebuildOrder` next. */
+  addInsertedEvents(entries: readonly Entry[]): void {
     const newEntries = entries.filter((entry) => this.order.addInsertedEvent(entry));
     this.records.insertedLog.append(newEntries.map(formatInsertedEvent));
-    return newEntries.length > 0;
   }
 
   /** Inserts, at random unplayed indexes, those `libraryIds` that are eligible and have no entry. */
@@ -131,21 +129,33 @@ export class LocalReign {
     if (entryIds.length === 0) return;
     const sortKeys = this.order.listRemainingSortKeys();
     this.addInsertedEvents(assignRandomSortKeys(entryIds, sortKeys, this.options.getRandomBytes));
-    this.order.rebuild();
+    this.order.sortInsertions();
     this.publishOrder();
   }
 
-  /** Applies the current sentences and unavailable songs, and schedules each spared song. */
-  rebuildOrder(): void {
-    if (!this.header) return;
+  /**
+   * Applies the current sentences and unavailable songs, and schedules each spared song. Pass
+   * `libraryIds` if only those songs have changed.
+   */
+  rebuildOrder(libraryIds?: readonly string[]): void {
+    const { header } = this;
+    if (!header) return;
+    const { sentences } = this.options;
+    const rows =
+      libraryIds?.flatMap((libraryId) => sentences.listSongRows(libraryId)) ??
+      sentences.store.getState().sentences;
+    const excludedLibraryIds = new Set(this.unavailable.get().libraryIds);
     const revocationCounts = new Map<string, number>();
-    for (const { libraryId, revokedInReignNumber } of this.sentenceState.sentences) {
-      if (revokedInReignNumber === this.header.number) {
+    const sparedIds: string[] = [];
+    for (const { libraryId, state, revokedInReignNumber } of rows) {
+      if (state === 'spared') sparedIds.push(libraryId);
+      else excludedLibraryIds.add(libraryId);
+      if (revokedInReignNumber === header.number) {
         revocationCounts.set(libraryId, (revocationCounts.get(libraryId) ?? 0) + 1);
       }
     }
-    this.order.rebuild({ excludedLibraryIds: this.getExcludedLibraryIds(), revocationCounts });
-    this.insertMissingSongs(this.listSentencedLibraryIds(['spared']));
+    this.order.rebuild({ excludedLibraryIds, revocationCounts }, libraryIds);
+    this.insertMissingSongs(sparedIds);
     this.publishOrder();
   }
 
@@ -189,13 +199,19 @@ export class LocalReign {
   listEligibleLibraryIds(
     libraryIds: readonly string[] = this.listKnownLibraryIds(),
   ): Promise<string[]> {
-    const excludedLibraryIds = this.getExcludedLibraryIds();
-    return filterInBatches(libraryIds, (libraryId) => !excludedLibraryIds.has(libraryId));
+    const { banishedLibraryIds } = this.options.sentences.store.getState();
+    const unavailableIds = new Set(this.unavailable.get().libraryIds);
+    return filterInBatches(
+      libraryIds,
+      (id) => !banishedLibraryIds.has(id) && !unavailableIds.has(id),
+    );
   }
 
   /** Returns every song that this reign has heard of, eligible or not. */
   listKnownLibraryIds(): string[] {
-    return this.order.listKnownLibraryIds(this.listSentencedLibraryIds(['awaiting', 'spared']));
+    const { sentences } = this.options.sentences.store.getState();
+    const unstruckRows = sentences.filter(({ state }) => state !== 'struck');
+    return this.order.listKnownLibraryIds(unstruckRows.map(({ libraryId }) => libraryId));
   }
 
   listRecentLibraryIds(): string[] {
@@ -228,21 +244,5 @@ export class LocalReign {
       },
       pastReigns: this.records.pastReigns.get(),
     };
-  }
-
-  private get sentenceState(): SentenceStoreState {
-    return this.options.sentenceStore.getState();
-  }
-
-  private getExcludedLibraryIds(): Set<string> {
-    const libraryIds = new Set(this.sentenceState.banishedLibraryIds);
-    for (const libraryId of this.unavailable.get().libraryIds) libraryIds.add(libraryId);
-    return libraryIds;
-  }
-
-  private listSentencedLibraryIds(states: readonly SentenceState[]): string[] {
-    return this.sentenceState.sentences
-      .filter(({ state }) => states.includes(state))
-      .map(({ libraryId }) => libraryId);
   }
 }

@@ -12,12 +12,12 @@ export interface ReignMergeResult {
   consumedEntryIds: readonly string[];
 }
 
-/** The synchronous part of a merge. `isEligibilityChanged`: the merged sentences changed it. */
-export type ApplyReignMerge = (isEligibilityChanged: boolean) => ReignMergeResult;
+/** The synchronous part of a merge. It takes the songs whose sentences the merge may have changed. */
+export type ApplyReignMerge = (changedLibraryIds: readonly string[]) => ReignMergeResult;
 
 /**
  * Does the slow part of merging the server's reign, and returns the rest as a function, which the
- * caller runs in the same commit as the sentences and the cursor. Run both on `structureQueue`.
+ * caller runs after merging the sentences, in the same commit as the cursor. Run both on `structureQueue`.
  */
 export async function prepareReignMerge(
   reign: LocalReign,
@@ -32,9 +32,11 @@ export async function prepareReignMerge(
   };
 
   if (remote && remote.id === local?.id) {
-    return (isEligibilityChanged) => {
+    return (changedLibraryIds) => {
       mergeHeader();
-      const consumedEntryIds = mergeEvents(reign, remote, isEligibilityChanged);
+      const consumedEntryIds = mergeEvents(reign, remote);
+      if (remote.unavailableLibraryIds) reign.rebuildOrder();
+      else reign.rebuildOrder(changedLibraryIds);
       return { isReplaced: false, consumedEntryIds };
     };
   }
@@ -50,10 +52,10 @@ export async function prepareReignMerge(
   }
 
   // This device is ahead. It keeps its reign, and learns only of changes to the library.
-  return (isEligibilityChanged) => {
+  return (changedLibraryIds) => {
     mergeHeader();
     if (remote?.unavailableLibraryIds?.length) reign.markUnavailable(remote.unavailableLibraryIds);
-    else if (isEligibilityChanged) reign.rebuildOrder();
+    else if (changedLibraryIds.length > 0) reign.rebuildOrder(changedLibraryIds);
     reign.insertMissingSongs(remote ? listRemoteLibraryIds(remote) : []);
     return { isReplaced: false, consumedEntryIds: [] };
   };
@@ -89,25 +91,23 @@ async function prepareAdoption(
     const libraryIds = reign.unavailable.get().unsent?.libraryIds ?? [];
     const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: false } : null;
     reign.unavailable.set({ libraryIds, unsent });
-    mergeEvents(reign, { ...remote, consumedEntryIds: [] }, true);
+    mergeEvents(reign, { ...remote, consumedEntryIds: [] });
+    reign.rebuildOrder();
     reign.addConsumedEvents(ownPlays);
     reign.insertMissingSongs(undiscoveredIds);
     reign.publishOrder();
   };
 }
 
-function mergeEvents(
-  reign: LocalReign,
-  remote: ReignState,
-  isEligibilityChanged: boolean,
-): string[] {
+/** Call `reign.rebuildOrder` next. */
+function mergeEvents(reign: LocalReign, remote: ReignState): string[] {
   const { consumedLog, insertedLog, sentEventCounts } = reign.records;
   const [consumedCount, insertedCount] = sentEventCounts.get();
   const isConsumedLogSent = consumedCount === consumedLog.items.length;
   const isInsertedLogSent = insertedCount === insertedLog.items.length;
 
   const consumedEntryIds = reign.addConsumedEvents(remote.consumedEntryIds);
-  const hasInsertions = reign.addInsertedEvents(remote.insertedEntries);
+  reign.addInsertedEvents(remote.insertedEntries);
   // Behind an unsent local event, the server's own events are sent back to it, which is harmless.
   sentEventCounts.set([
     isConsumedLogSent ? consumedLog.items.length : consumedCount,
@@ -116,8 +116,6 @@ function mergeEvents(
 
   if (remote.unavailableLibraryIds) mergeUnavailableSongs(reign, remote.unavailableLibraryIds);
   if (remote.endedAt) reign.endReign(remote.endedAt);
-  if (isEligibilityChanged || hasInsertions || remote.unavailableLibraryIds) reign.rebuildOrder();
-  else reign.publishOrder();
   return consumedEntryIds;
 }
 

@@ -83,6 +83,14 @@ test('restores a song that is no longer excluded', async () => {
   expect([listEntryIds(order), order.remainingCount]).toEqual([['a', 'b', 'c'], 3]);
 });
 
+test('a rebuild for some songs leaves the others as they are', async () => {
+  const order = await createOrder({ excluded: ['a', 'b'] });
+
+  order.rebuild({ excludedLibraryIds: new Set(['c']), revocationCounts: new Map() }, ['b', 'c']);
+
+  expect([listEntryIds(order), order.remainingCount]).toEqual([['b'], 1]);
+});
+
 test('does not restore a song that was consumed while excluded', async () => {
   const order = await createOrder({ excluded: ['a'] });
   order.addConsumedEvent('a');

@@ -23,14 +23,14 @@ export class ReignOrder {
   private remainingBaseCount: number;
   /** No base entry below this index remains. */
   private firstBaseIndex = 0;
-  private ineligibleBaseIndexes: number[] = [];
   private readonly insertedSortKeys = new Map<string, number>();
   /** The sort keys of the inserted entries that remain, in play order. */
   private remainingInsertions = new Map<string, number>();
   /** The consumed entries that are not in the base order. */
   private readonly otherConsumedIds = new Set<string>();
   private consumedCount = 0;
-  private eligibility: Eligibility = { excludedLibraryIds: new Set(), revocationCounts: new Map() };
+  private readonly excludedLibraryIds = new Set<string>();
+  private readonly revocationCounts = new Map<string, number>();
 
   private constructor(
     readonly baseOrder: readonly string[],
@@ -75,16 +75,23 @@ export class ReignOrder {
     return true;
   }
 
-  /** Returns false if the event is already known. Call `rebuild` afterwards. */
+  /** Returns false if the event is already known. Call `sortInsertions` or `rebuild` next. */
   addInsertedEvent({ entryId, sortKey }: Entry): boolean {
     if (this.insertedSortKeys.get(entryId) === sortKey) return false;
     this.insertedSortKeys.set(entryId, sortKey);
     return true;
   }
 
-  /** Derives the remaining entries. The cost depends on `eligibility` and the insertions only. */
-  rebuild(eligibility = this.eligibility): void {
-    if (eligibility !== this.eligibility) this.setEligibility(eligibility);
+  /**
+   * Derives the remaining entries. `eligibility` applies to `libraryIds`, or else to every song.
+   * The cost depends on those songs and the insertions only.
+   */
+  rebuild(eligibility: Eligibility, libraryIds = this.listAffectedLibraryIds(eligibility)): void {
+    for (const libraryId of libraryIds) this.setEligibility(libraryId, eligibility);
+    this.sortInsertions();
+  }
+
+  sortInsertions(): void {
     const entries = [...this.insertedSortKeys]
       .filter(([entryId]) => !this.hasBaseEntry(entryId) && !this.isConsumed(entryId))
       .filter(([entryId]) => this.isEligible(entryId))
@@ -114,10 +121,7 @@ export class ReignOrder {
 
   isEligible(entryId: string): boolean {
     const libraryId = getLibraryId(entryId);
-    return (
-      !this.eligibility.excludedLibraryIds.has(libraryId) &&
-      entryId === this.getCurrentEntryId(libraryId)
-    );
+    return !this.excludedLibraryIds.has(libraryId) && entryId === this.getCurrentEntryId(libraryId);
   }
 
   /** Returns the first `limit` remaining entries that satisfy `predicate`, in play order. */
@@ -164,7 +168,7 @@ export class ReignOrder {
       this.hasBaseEntry(entryId) ||
       this.insertedSortKeys.has(entryId) ||
       this.otherConsumedIds.has(entryId) ||
-      this.eligibility.excludedLibraryIds.has(libraryId)
+      this.excludedLibraryIds.has(libraryId)
     );
   }
 
@@ -174,23 +178,34 @@ export class ReignOrder {
     return [...missingIds].map((libraryId) => this.getCurrentEntryId(libraryId));
   }
 
-  private setEligibility(eligibility: Eligibility): void {
-    const { baseStates, baseIndexes } = this;
-    for (const index of this.ineligibleBaseIndexes) {
-      if (baseStates[index] !== INELIGIBLE) continue;
-      baseStates[index] = REMAINING;
-      this.remainingBaseCount += 1;
-    }
-    this.eligibility = eligibility;
-    this.ineligibleBaseIndexes = [];
-    this.firstBaseIndex = 0;
-    const { excludedLibraryIds, revocationCounts } = eligibility;
-    for (const libraryId of [...excludedLibraryIds, ...revocationCounts.keys()]) {
-      const index = baseIndexes.get(libraryId);
-      if (index === undefined || baseStates[index] !== REMAINING) continue;
-      baseStates[index] = INELIGIBLE;
+  /** Returns the songs that `eligibility`, or the one in effect, restricts. */
+  private listAffectedLibraryIds(eligibility: Eligibility): readonly string[] {
+    return [
+      ...this.excludedLibraryIds,
+      ...this.revocationCounts.keys(),
+      ...eligibility.excludedLibraryIds,
+      ...eligibility.revocationCounts.keys(),
+    ];
+  }
+
+  private setEligibility(libraryId: string, eligibility: Eligibility): void {
+    const isExcluded = eligibility.excludedLibraryIds.has(libraryId);
+    const revocationCount = eligibility.revocationCounts.get(libraryId);
+    if (isExcluded) this.excludedLibraryIds.add(libraryId);
+    else this.excludedLibraryIds.delete(libraryId);
+    if (revocationCount) this.revocationCounts.set(libraryId, revocationCount);
+    else this.revocationCounts.delete(libraryId);
+
+    const index = this.baseIndexes.get(libraryId);
+    if (index === undefined) return;
+    const isEligible = !isExcluded && !revocationCount;
+    if (this.baseStates[index] === REMAINING && !isEligible) {
+      this.baseStates[index] = INELIGIBLE;
       this.remainingBaseCount -= 1;
-      this.ineligibleBaseIndexes.push(index);
+    } else if (this.baseStates[index] === INELIGIBLE && isEligible) {
+      this.baseStates[index] = REMAINING;
+      this.remainingBaseCount += 1;
+      this.firstBaseIndex = Math.min(this.firstBaseIndex, index);
     }
   }
 
@@ -221,6 +236,6 @@ export class ReignOrder {
   }
 
   private getCurrentEntryId(libraryId: string): string {
-    return formatEntryId(libraryId, this.eligibility.revocationCounts.get(libraryId) ?? 0);
+    return formatEntryId(libraryId, this.revocationCounts.get(libraryId) ?? 0);
   }
 }

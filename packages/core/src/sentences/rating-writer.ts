@@ -62,7 +62,6 @@ export class RatingWriter {
 
   /** Rating a deleted song could add it back to the library. */
   private isStruck(libraryId: string): boolean {
-    const { sentences } = this.options.repository.store.getState();
-    return sentences.some((row) => row.libraryId === libraryId && row.state === 'struck');
+    return this.options.repository.listSongRows(libraryId).some((row) => row.state === 'struck');
   }
 }

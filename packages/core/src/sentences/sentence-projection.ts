@@ -1,42 +1,73 @@
 import type { Pardon, SentenceCreate, SentenceObservation } from '../api';
 import type { Change, OutboxItem } from './sentence-schemas';
-import { replaceRows, type ServerSentences } from './server-sentences';
-import type { FailedChange, SentenceRow, SentenceStoreState } from './types';
+import { isUnsent, replaceSongRow, type ServerSentences } from './server-sentences';
+import { replaceRows } from './sorted-rows';
+import type { FailedChange, SentenceRow } from './types';
 
-export interface ServerRows {
-  sentences: ServerSentences;
-  pardons: ReadonlyMap<string, Pardon>;
-}
-
-/** Derives what the listener sees: the server's rows, with the outbox applied in order. */
-export function projectSentences(
-  serverRows: ServerRows,
-  outboxItems: readonly OutboxItem[],
-): SentenceStoreState {
-  const projection = new Projection(serverRows);
-  outboxItems.forEach((item) => projection.applyItem(item));
-  return projection.getState();
-}
-
-class Projection {
-  private readonly serverSentences: ServerSentences;
-  private readonly pardons: Map<string, Pardon>;
+/**
+ * What the listener sees: the server's rows, with the outbox applied in order. It holds only what
+ * the outbox changes, so build a new one when either changes.
+ */
+export class SentenceProjection {
+  readonly pendingLibraryIds = new Set<string>();
+  readonly failedChanges: FailedChange[] = [];
   /** The rows that the outbox adds or changes, by ID. */
   private readonly changedRows = new Map<string, SentenceRow>();
-  /** The ID of each sentence that the outbox adds, by library ID. */
-  private readonly addedSentenceIds = new Map<string, string>();
+  /** All rows of the songs in `changedRows`, by library ID. */
+  private readonly changedSongRows = new Map<string, readonly SentenceRow[]>();
+  /** By library ID. Null is a deletion. */
+  private readonly changedPardons = new Map<string, Pardon | null>();
   /** Maps a queued sentence to the one that another device already stored for the same song. */
   private readonly aliasIds = new Map<string, string>();
   private readonly refusedSentenceIds = new Set<string>();
-  private readonly pendingLibraryIds = new Set<string>();
-  private readonly failedChanges: FailedChange[] = [];
 
-  constructor(serverRows: ServerRows) {
-    this.serverSentences = serverRows.sentences;
-    this.pardons = new Map(serverRows.pardons);
+  constructor(
+    private readonly serverSentences: ServerSentences,
+    private readonly serverPardons: ReadonlyMap<string, Pardon>,
+    outboxItems: readonly OutboxItem[],
+  ) {
+    for (const item of outboxItems) this.applyItem(item);
   }
 
-  applyItem({ index, change, errorCode }: OutboxItem): void {
+  /** Returns the songs whose rows or pardon the outbox changes. */
+  listChangedLibraryIds(): string[] {
+    return [...this.changedSongRows.keys(), ...this.changedPardons.keys()];
+  }
+
+  listRows(): readonly SentenceRow[] {
+    const { sortedRows, rowsById } = this.serverSentences;
+    return replaceRows(sortedRows, rowsById, [...this.changedRows.values()]);
+  }
+
+  listSongRows(libraryId: string): readonly SentenceRow[] {
+    return this.changedSongRows.get(libraryId) ?? this.serverSentences.listSongRows(libraryId);
+  }
+
+  listUnsentSentenceIds(): string[] {
+    const ids = new Set(this.serverSentences.unsentIds);
+    for (const row of this.changedRows.values()) {
+      if (isUnsent(row) && !this.refusedSentenceIds.has(row.id)) ids.add(row.id);
+      else ids.delete(row.id);
+    }
+    return [...ids];
+  }
+
+  findRow(sentenceId: string): SentenceRow | undefined {
+    const id = this.aliasIds.get(sentenceId) ?? sentenceId;
+    return this.changedRows.get(id) ?? this.serverSentences.rowsById.get(id);
+  }
+
+  /** Returns the song's awaiting or struck sentence. */
+  findUnrevokedRow(libraryId: string): SentenceRow | undefined {
+    return this.listSongRows(libraryId).find(({ state }) => state !== 'spared');
+  }
+
+  findPardon(libraryId: string): Pardon | undefined {
+    const pardons = this.changedPardons.has(libraryId) ? this.changedPardons : this.serverPardons;
+    return pardons.get(libraryId) ?? undefined;
+  }
+
+  private applyItem({ index, change, errorCode }: OutboxItem): void {
     if (change.type === 'updateSentence') {
       return this.applyObservation(change.sentenceId, change.observation);
     }
@@ -53,24 +84,6 @@ class Projection {
     }
   }
 
-  getState(): SentenceStoreState {
-    const sentences = replaceRows(this.serverSentences.sortedRows, this.changedRows);
-    const isUnsent = (row: SentenceRow): boolean =>
-      row.state === 'awaiting' &&
-      row.sentInWarrantAt === null &&
-      !row.isRevocationPending &&
-      !this.refusedSentenceIds.has(row.id);
-    return {
-      isLoaded: true,
-      sentences,
-      banishedLibraryIds: this.getBanishedLibraryIds(),
-      pardons: this.pardons,
-      unsentSentenceIds: sentences.filter(isUnsent).map(({ id }) => id),
-      pendingLibraryIds: this.pendingLibraryIds,
-      failedChanges: this.failedChanges,
-    };
-  }
-
   private applyChange(change: ListenerChange): void {
     switch (change.type) {
       case 'createSentence':
@@ -81,13 +94,13 @@ class Projection {
           isRevocationPending: true,
         }));
       case 'createPardon':
-        if (this.findUnrevokedSentenceId(change.libraryId) === undefined) {
+        if (!this.findUnrevokedRow(change.libraryId)) {
           const { libraryId, pardon } = change;
-          this.pardons.set(libraryId, { ...pardon, libraryId, isDeleted: false });
+          this.changedPardons.set(libraryId, { ...pardon, libraryId, isDeleted: false });
         }
         return;
       case 'deletePardon':
-        this.pardons.delete(change.libraryId);
+        this.changedPardons.set(change.libraryId, null);
         return;
       case 'submitWarrant':
         return change.sentenceIds.forEach((id) =>
@@ -101,14 +114,13 @@ class Projection {
 
   private addSentence(sentence: SentenceCreate, isPending: boolean): void {
     if (this.changedRows.has(sentence.id) || this.serverSentences.rowsById.has(sentence.id)) return;
-    const unrevokedId = this.findUnrevokedSentenceId(sentence.libraryId);
-    if (unrevokedId !== undefined) {
-      this.aliasIds.set(sentence.id, unrevokedId);
+    const unrevokedRow = this.findUnrevokedRow(sentence.libraryId);
+    if (unrevokedRow) {
+      this.aliasIds.set(sentence.id, unrevokedRow.id);
       return;
     }
-    this.addedSentenceIds.set(sentence.libraryId, sentence.id);
-    this.pardons.delete(sentence.libraryId);
-    this.changedRows.set(sentence.id, {
+    this.changedPardons.set(sentence.libraryId, null);
+    this.setRow({
       ...sentence,
       state: 'awaiting',
       stateChangedAt: sentence.sentencedAt,
@@ -126,7 +138,7 @@ class Projection {
     if (!row) return;
     const isStruck =
       observation.presence === 'absent' && row.state === 'awaiting' && !row.isRevocationPending;
-    this.changedRows.set(row.id, {
+    this.setRow({
       ...row,
       hasDuplicate: observation.hasDuplicate ?? row.hasDuplicate,
       isPlaylistUpdated: row.isPlaylistUpdated || observation.playlistUpdatedForState === row.state,
@@ -139,25 +151,12 @@ class Projection {
     getFields: (row: SentenceRow) => Partial<SentenceRow>,
   ): void {
     const row = this.findRow(sentenceId);
-    if (row?.state === 'awaiting') this.changedRows.set(row.id, { ...row, ...getFields(row) });
+    if (row?.state === 'awaiting') this.setRow({ ...row, ...getFields(row) });
   }
 
-  private findRow(sentenceId: string): SentenceRow | undefined {
-    const id = this.aliasIds.get(sentenceId) ?? sentenceId;
-    return this.changedRows.get(id) ?? this.serverSentences.rowsById.get(id);
-  }
-
-  private findUnrevokedSentenceId(libraryId: string): string | undefined {
-    const { unrevokedSentenceIds } = this.serverSentences;
-    return unrevokedSentenceIds.get(libraryId) ?? this.addedSentenceIds.get(libraryId);
-  }
-
-  private getBanishedLibraryIds(): ReadonlySet<string> {
-    const { banishedLibraryIds } = this.serverSentences;
-    if (this.addedSentenceIds.size === 0) return banishedLibraryIds;
-    const libraryIds = new Set(banishedLibraryIds);
-    for (const libraryId of this.addedSentenceIds.keys()) libraryIds.add(libraryId);
-    return libraryIds;
+  private setRow(row: SentenceRow): void {
+    this.changedRows.set(row.id, row);
+    this.changedSongRows.set(row.libraryId, replaceSongRow(this.listSongRows(row.libraryId), row));
   }
 
   private listLibraryIds(change: ListenerChange): string[] {

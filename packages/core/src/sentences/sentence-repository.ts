@@ -1,14 +1,15 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Pardon, State } from '../api';
+import type { Pardon, Sentence, State } from '../api';
 import { forEachInBatches } from '../async';
-import type { StoredRecord } from '../ports';
+import type { StoredRecord, Unsubscribe } from '../ports';
 import { readParsedCollection, type UserDatabase } from '../storage';
 import { Outbox } from './outbox';
-import { projectSentences } from './sentence-projection';
+import { SentenceProjection } from './sentence-projection';
 import { pardonSchema, sentenceSchema } from './sentence-schemas';
-import { addServerSentences, NO_SERVER_SENTENCES, ROW_BATCH_SIZE } from './server-sentences';
-import type { SentenceStoreState } from './types';
+import { ROW_BATCH_SIZE, ServerSentences } from './server-sentences';
+import type { SentenceRow, SentenceStoreState } from './types';
 
 const SENTENCE_COLLECTION = 'sentences';
 const PARDON_COLLECTION = 'pardons';
@@ -17,22 +18,43 @@ export const RATING_COLLECTION = 'ratings';
 
 export type Rating = 1 | -1 | null;
 
+export interface SongChanges {
+  /** The songs whose rows or pardon may have changed. */
+  libraryIds: ReadonlySet<string>;
+  hasNewSentence: boolean;
+}
+
+/** Lets a feature follow the sentences song by song, so that no action has to visit them all. */
+export interface SentenceSource {
+  store: StoreApi<SentenceStoreState>;
+  /** Returns the song's rows, most recent `stateChangedAt` first. */
+  listSongRows(libraryId: string): readonly SentenceRow[];
+  /** Calls `listener` after `store` has the changes. */
+  subscribeToSongs(listener: (changes: SongChanges) => void): Unsubscribe;
+}
+
 /**
  * Stores the server's sentences and pardons, the outbox, and the songs whose Apple Music rating is
  * out of date. They share a commit, so that an action is stored whole or not at all.
  */
-export class SentenceRepository {
+export class SentenceRepository implements SentenceSource {
   readonly store = createStore<SentenceStoreState>(() => ({
-    ...projectSentences({ sentences: NO_SERVER_SENTENCES, pardons: new Map() }, []),
     isLoaded: false,
+    sentences: [],
+    banishedLibraryIds: new Set(),
+    pardons: new Map(),
+    unsentSentenceIds: [],
+    pendingLibraryIds: new Set(),
+    failedChanges: [],
   }));
   readonly outbox: Outbox;
   /** In the order in which their ratings are written. */
   readonly staleRatingIds = new Set<string>();
   private readonly writtenRatings = new Map<string, string>();
-  private sentences = NO_SERVER_SENTENCES;
+  private readonly sentences = new ServerSentences();
   private readonly pardons = new Map<string, Pardon>();
-  private outboxLibraryIds: ReadonlySet<string> = new Set();
+  private projection = new SentenceProjection(this.sentences, this.pardons, []);
+  private readonly songListeners = new Set<(changes: SongChanges) => void>();
 
   constructor(private readonly database: UserDatabase) {
     this.outbox = new Outbox(database);
@@ -41,50 +63,60 @@ export class SentenceRepository {
   async load(): Promise<void> {
     const { records } = this.database.storage;
     const sentences = await readParsedCollection(records, SENTENCE_COLLECTION, sentenceSchema);
-    this.sentences = await addServerSentences(this.sentences, sentences);
-    for (const pardon of await readParsedCollection(records, PARDON_COLLECTION, pardonSchema)) {
-      this.pardons.set(pardon.libraryId, pardon);
-    }
+    const mergeSentences = await this.sentences.prepareMerge(sentences);
+    mergeSentences();
+    const pardons = await readParsedCollection(records, PARDON_COLLECTION, pardonSchema);
+    for (const pardon of pardons) this.pardons.set(pardon.libraryId, pardon);
     for (const { key, value } of await records.readCollection(RATING_COLLECTION)) {
       if (value === '') this.staleRatingIds.add(key);
       else this.writtenRatings.set(key, value);
     }
     await this.outbox.load();
-    this.publishState();
+    this.publishSongs(listLibraryIds(sentences, pardons));
   }
 
   /**
    * Does the slow part of storing the rows of a pull, and returns the rest as a function, which
-   * returns whether the songs that may play have changed. Run one merge at a time.
+   * returns the songs that may have changed. Run one merge at a time.
    */
-  async prepareMerge({ sentences, pardons }: State): Promise<() => boolean> {
+  async prepareMerge({ sentences, pardons }: State): Promise<() => string[]> {
     const records: StoredRecord[] = [];
     await forEachInBatches(
       sentences,
       (sentence) => records.push({ key: sentence.id, value: JSON.stringify(sentence) }),
       ROW_BATCH_SIZE,
     );
-    const hasRevocation = sentences.some(
-      ({ id, state }) => state === 'spared' && this.sentences.rowsById.get(id)?.state !== 'spared',
-    );
-    const mergedSentences = await addServerSentences(this.sentences, sentences);
+    const mergeSentences = await this.sentences.prepareMerge(sentences);
 
     return () => {
       // The pulled rows supersede the accepted outbox items.
       const acceptedItems = this.outbox.deleteItems(({ status }) => status === 'accepted');
-      if (sentences.length + pardons.length + acceptedItems.length === 0) return false;
+      if (sentences.length + pardons.length + acceptedItems.length === 0) return [];
 
-      this.sentences = mergedSentences;
+      mergeSentences();
       for (const { key, value } of records)
         this.database.writer.put(SENTENCE_COLLECTION, key, value);
       this.storePardons(pardons);
       for (const { change } of acceptedItems) {
         if (change.type === 'revokeSentence') this.markRatingStale(change.libraryId);
       }
-      const isBanishedSetChanged = this.publishState();
-      this.markOutdatedRatings();
-      return isBanishedSetChanged || hasRevocation;
+      const libraryIds = [...this.publishSongs(listLibraryIds(sentences, pardons))];
+      this.markOutdatedRatings(libraryIds);
+      return libraryIds;
     };
+  }
+
+  findRow(sentenceId: string): SentenceRow | undefined {
+    return this.projection.findRow(sentenceId);
+  }
+
+  listSongRows(libraryId: string): readonly SentenceRow[] {
+    return this.projection.listSongRows(libraryId);
+  }
+
+  subscribeToSongs(listener: (changes: SongChanges) => void): Unsubscribe {
+    this.songListeners.add(listener);
+    return () => this.songListeners.delete(listener);
   }
 
   getRating(libraryId: string): Rating {
@@ -106,20 +138,45 @@ export class SentenceRepository {
     this.store.setState({ pendingLibraryIds: this.getPendingLibraryIds() });
   }
 
-  /** Returns whether the set of banished songs has changed. */
-  publishState(): boolean {
+  /** Publishes the outbox's changes. Returns the songs that became, or ceased to be, banished. */
+  publishState(): string[] {
     const previousIds = this.store.getState().banishedLibraryIds;
-    const state = projectSentences(
-      { sentences: this.sentences, pardons: this.pardons },
+    const libraryIds = this.publishSongs([]);
+    const { banishedLibraryIds } = this.store.getState();
+    return [...libraryIds].filter((id) => previousIds.has(id) !== banishedLibraryIds.has(id));
+  }
+
+  /** Returns the songs that may have changed: `pulledIds`, and those of the old and new outbox. */
+  private publishSongs(pulledIds: readonly string[]): ReadonlySet<string> {
+    const previous = this.store.getState();
+    const projection = new SentenceProjection(
+      this.sentences,
+      this.pardons,
       this.outbox.listItems(),
     );
-    this.outboxLibraryIds = state.pendingLibraryIds;
-    this.store.setState({ ...state, pendingLibraryIds: this.getPendingLibraryIds() });
-    if (previousIds === state.banishedLibraryIds) return false;
-    return (
-      previousIds.size !== state.banishedLibraryIds.size ||
-      [...previousIds].some((libraryId) => !state.banishedLibraryIds.has(libraryId))
+    const libraryIds = new Set(
+      pulledIds.concat(this.projection.listChangedLibraryIds(), projection.listChangedLibraryIds()),
     );
+    this.projection = projection;
+    const banishedLibraryIds = updateBanishedIds(
+      previous.banishedLibraryIds,
+      libraryIds,
+      projection,
+    );
+    this.store.setState({
+      isLoaded: true,
+      sentences: projection.listRows(),
+      banishedLibraryIds,
+      pardons: updatePardons(previous.pardons, libraryIds, projection),
+      unsentSentenceIds: projection.listUnsentSentenceIds(),
+      pendingLibraryIds: this.getPendingLibraryIds(),
+      failedChanges: projection.failedChanges,
+    });
+    const hasNewSentence = [...libraryIds].some(
+      (id) => banishedLibraryIds.has(id) && !previous.banishedLibraryIds.has(id),
+    );
+    for (const listener of this.songListeners) listener({ libraryIds, hasNewSentence });
+    return libraryIds;
   }
 
   private storePardons(pardons: readonly Pardon[]): void {
@@ -136,13 +193,55 @@ export class SentenceRepository {
   }
 
   /** This device's rating may have reached Apple after that of a device whose decision prevailed. */
-  private markOutdatedRatings(): void {
-    for (const [libraryId, rating] of this.writtenRatings) {
-      if (rating !== String(this.getRating(libraryId))) this.markRatingStale(libraryId);
+  private markOutdatedRatings(libraryIds: readonly string[]): void {
+    for (const libraryId of libraryIds) {
+      const rating = this.writtenRatings.get(libraryId);
+      if (rating && rating !== String(this.getRating(libraryId))) this.markRatingStale(libraryId);
     }
   }
 
   private getPendingLibraryIds(): Set<string> {
-    return new Set([...this.outboxLibraryIds, ...this.staleRatingIds]);
+    return new Set([...this.projection.pendingLibraryIds, ...this.staleRatingIds]);
   }
+}
+
+function listLibraryIds(sentences: readonly Sentence[], pardons: readonly Pardon[]): string[] {
+  return [...sentences, ...pardons].map(({ libraryId }) => libraryId);
+}
+
+/** Brings `libraryIds` up to date in a copy of `previousIds`. With no change, makes no copy. */
+function updateBanishedIds(
+  previousIds: ReadonlySet<string>,
+  libraryIds: ReadonlySet<string>,
+  projection: SentenceProjection,
+): ReadonlySet<string> {
+  const changedIds = [...libraryIds].filter(
+    (id) => previousIds.has(id) !== Boolean(projection.findUnrevokedRow(id)),
+  );
+  if (changedIds.length === 0) return previousIds;
+  const banishedIds = new Set(previousIds);
+  for (const libraryId of changedIds) {
+    if (previousIds.has(libraryId)) banishedIds.delete(libraryId);
+    else banishedIds.add(libraryId);
+  }
+  return banishedIds;
+}
+
+/** Like `updateBanishedIds`, for the pardons. */
+function updatePardons(
+  previousPardons: ReadonlyMap<string, Pardon>,
+  libraryIds: ReadonlySet<string>,
+  projection: SentenceProjection,
+): ReadonlyMap<string, Pardon> {
+  const changedIds = [...libraryIds].filter(
+    (id) => !shallow(previousPardons.get(id), projection.findPardon(id)),
+  );
+  if (changedIds.length === 0) return previousPardons;
+  const pardons = new Map(previousPardons);
+  for (const libraryId of changedIds) {
+    const pardon = projection.findPardon(libraryId);
+    if (pardon) pardons.set(libraryId, pardon);
+    else pardons.delete(libraryId);
+  }
+  return pardons;
 }

@@ -177,6 +177,20 @@ describe('revokeSentence', () => {
   });
 });
 
+test('submitWarrant lists the most recent sentence first', async () => {
+  const phone = await createTestPhone();
+  const buildRow = (id, stateChangedAt) =>
+    buildSentence({ id, libraryId: phone.baseOrder[id], stateChangedAt });
+  await phone.receiveState({
+    sentences: [buildRow('1', '2027-01-01'), buildRow('2', '2027-01-02')],
+  });
+
+  await phone.client.sentences.submitWarrant();
+  await phone.settle();
+
+  expect(phone.server.listRequests('POST /warrants')[0].body.sentenceIds).toEqual(['2', '1']);
+});
+
 describe('the outbox', () => {
   async function decideOffline(phone) {
     await phone.setOnline(false);

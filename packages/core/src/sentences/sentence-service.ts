@@ -59,7 +59,7 @@ export class SentenceService implements SentenceApi {
 
   revokeSentence = async (sentenceId: string): Promise<void> => {
     await this.options.waitUntilLoaded();
-    const row = this.store.getState().sentences.find(({ id }) => id === sentenceId);
+    const row = this.options.repository.findRow(sentenceId);
     if (row?.state === 'struck') {
       throw new AppError('sentence_struck', `Sentence ${sentenceId} is struck.`);
     }
@@ -70,7 +70,7 @@ export class SentenceService implements SentenceApi {
         status === 'failed' && change.type === 'createSentence' && change.sentence.id === row.id,
     );
     if (refusedItem) return this.dismissChange(String(refusedItem.index));
-    this.addChange({ type: 'revokeSentence', sentenceId, libraryId: row.libraryId });
+    this.addChange({ type: 'revokeSentence', sentenceId: row.id, libraryId: row.libraryId });
     await this.saveChanges();
   };
 
@@ -98,7 +98,10 @@ export class SentenceService implements SentenceApi {
   submitWarrant = async (): Promise<void> => {
     assertUnlocked(this.options.getAccount(), 'warrant');
     await this.options.waitUntilLoaded();
-    const sentenceIds = [...this.store.getState().unsentSentenceIds];
+    const { sentences, unsentSentenceIds } = this.store.getState();
+    const unsentIds = new Set(unsentSentenceIds);
+    // The Mac lists a warrant's songs in this order.
+    const sentenceIds = sentences.map(({ id }) => id).filter((id) => unsentIds.has(id));
     if (sentenceIds.length === 0) return;
     const warrantId = generateUuid(this.options.getRandomBytes);
     this.addChange({
@@ -163,7 +166,8 @@ export class SentenceService implements SentenceApi {
 
   private publishChanges(): void {
     const { repository, reign, onChange } = this.options;
-    if (repository.publishState()) reign.rebuildOrder();
+    const libraryIds = repository.publishState();
+    if (libraryIds.length > 0) reign.rebuildOrder(libraryIds);
     onChange();
   }
 

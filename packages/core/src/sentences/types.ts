@@ -28,7 +28,7 @@ export interface SentenceStoreState {
   banishedLibraryIds: ReadonlySet<string>;
   /** The standing pardons, by library ID. */
   pardons: ReadonlyMap<string, Pardon>;
-  /** The rows that `submitWarrant` would send. */
+  /** The rows that `submitWarrant` would send, in no particular order. */
   unsentSentenceIds: readonly string[];
   /** The songs with a change on its way to the server or to Apple Music. */
   pendingLibraryIds: ReadonlySet<string>;

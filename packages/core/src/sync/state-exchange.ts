@@ -1,9 +1,10 @@
 import type { AccountService } from '../account';
 import { getState, isRefusal, REQUEST_TIMEOUT_MS, updateReign, type ApiClient } from '../api';
+import { yieldToEventLoop } from '../async';
 import type { AppErrorCode } from '../errors';
 import type { NowPlaying, PlaybackService } from '../playback';
 import { prepareReignMerge, prepareReignUpload, resetReignUpload, type LocalReign } from '../reign';
-import type { SentenceRepository } from '../sentences';
+import { ROW_BATCH_SIZE, type SentenceRepository } from '../sentences';
 import type { StoredValue, UserDatabase } from '../storage';
 
 /** A whole order is several megabytes, which a slow connection cannot move in 10 s. */
@@ -52,7 +53,10 @@ export class StateExchange {
       const mergeRows = await repository.prepareMerge(state);
       const mergeReign = await prepareReignMerge(reign, state.reign, state.pastReigns, chunks);
       mergeAccount(state);
-      const merge = mergeReign(mergeRows());
+      const changedLibraryIds = mergeRows();
+      // If a crash stores the rows without the cursor, the next pull only repeats them.
+      if (changedLibraryIds.length > ROW_BATCH_SIZE) await yieldToEventLoop();
+      const merge = mergeReign(changedLibraryIds);
       if (state.cursor < query.cursor) resetReignUpload(reign);
       cursor.set(state.cursor);
       const isCurrentReign = state.reign !== null && state.reign.id === reign.header?.id;
