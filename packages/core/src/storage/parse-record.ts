@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import { forEachInBatches } from '../async';
 import { AppError } from '../errors';
@@ -20,10 +20,14 @@ export async function readParsedCollection<T>(
   collection: string,
   schema: ZodType<T>,
 ): Promise<T[]> {
+  const storedRecords = await records.readCollection(collection);
+  // A compiled schema is several times faster, but needs `eval`, which a `jitless` page forbids.
+  const shouldCompile = storedRecords.length > PARSE_BATCH_SIZE && !z.config().jitless;
+  const recordSchema = shouldCompile ? z.compile(schema) : schema;
   const values: T[] = [];
   await forEachInBatches(
-    await records.readCollection(collection),
-    ({ key, value }) => values.push(parseRecord(schema, value, `${collection}/${key}`)),
+    storedRecords,
+    ({ key, value }) => values.push(parseRecord(recordSchema, value, `${collection}/${key}`)),
     PARSE_BATCH_SIZE,
   );
   return values;
