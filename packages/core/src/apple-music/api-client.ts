@@ -8,7 +8,7 @@ import type {
 } from '../ports';
 import type { LibrarySong } from '../songs';
 import { type RequestPriority, RequestScheduler } from './request-scheduler';
-import { songResponseSchema } from './song-response';
+import { convertToLibrarySong, songResponseSchema } from './song-response';
 
 const SONGS_PATH = '/v1/me/library/songs';
 const PAGE_SIZE = 100;
@@ -72,7 +72,7 @@ function parseSongPage({ status, body }: AppleMusicResponse, { range }: SongQuer
   const { data: response, error: cause } = songResponseSchema.safeParse(body);
   if (!response) throw new ResponseError(status, 'with an invalid song list', { cause });
 
-  const songs = response.data;
+  const songs = response.data.map(convertToLibrarySong);
   const totalCount = response.meta?.total ?? 0;
   if (range && songs.length !== Math.min(range.limit, Math.max(0, totalCount - range.offset))) {
     const description = `with ${songs.length} of ${totalCount} songs at offset ${range.offset}`;

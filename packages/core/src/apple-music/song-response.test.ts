@@ -1,7 +1,7 @@
-import { songResponseSchema } from './song-response';
+import { convertToLibrarySong, songResponseSchema } from './song-response';
 
 function parseSong(resource) {
-  return songResponseSchema.parse({ data: [resource] }).data[0];
+  return convertToLibrarySong(songResponseSchema.parse({ data: [resource] }).data[0]);
 }
 
 test('a song with no attributes has empty details and cannot play', () => {

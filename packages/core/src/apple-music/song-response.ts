@@ -4,15 +4,18 @@ import type { LibrarySong } from '../songs';
 import { sanitizeText } from './sanitize-text';
 
 const LIBRARY_ID_PATTERN = /^[\w.-]{1,64}$/;
+const MAX_INT32 = 2 ** 31 - 1;
 const ARTWORK_URL_PATTERN = /^https?:\/\/\S+$/;
 
 // Any attribute can be absent. One song with an odd value must not fail a whole import.
-const textSchema = z.string().default('').transform(sanitizeText).catch('');
+const textSchema = z.string().overwrite(sanitizeText).default('').catch('');
 const countSchema = z
   .number()
+  .overwrite(Math.round)
+  .int()
+  .min(0)
+  .max(MAX_INT32)
   .default(0)
-  .transform(Math.round)
-  .pipe(z.int32().nonnegative())
   .catch(0);
 const artworkSchema = z.object({
   url: z
@@ -37,7 +40,10 @@ const resourceSchema = z.object({
     .prefault({}),
 });
 
-function convertToLibrarySong({ id, attributes }: z.infer<typeof resourceSchema>): LibrarySong {
+export function convertToLibrarySong({
+  id,
+  attributes,
+}: z.infer<typeof resourceSchema>): LibrarySong {
   return {
     libraryId: id,
     catalogId: attributes.playParams?.catalogId ?? null,
@@ -53,7 +59,8 @@ function convertToLibrarySong({ id, attributes }: z.infer<typeof resourceSchema>
   };
 }
 
+/** A `transform` per value would keep each page of a scan in memory until a full collection. */
 export const songResponseSchema = z.object({
-  data: z.array(resourceSchema.transform(convertToLibrarySong)),
+  data: z.array(resourceSchema),
   meta: z.object({ total: z.int().nonnegative().optional() }).optional(),
 });
