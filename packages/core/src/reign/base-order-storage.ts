@@ -1,8 +1,9 @@
-import { splitIntoChunks } from '../async';
+import { forEachInBatches, splitIntoChunks } from '../async';
 import { AppError } from '../errors';
-import type { ChunkStore } from '../ports';
+import type { ChunkStore, StoredRecord } from '../ports';
 
 const CHUNK_SONG_COUNT = 10_000;
+const CHUNKS_PER_TASK = 5;
 const SEPARATOR = ' ';
 
 export async function writeBaseOrder(
@@ -10,12 +11,13 @@ export async function writeBaseOrder(
   reignId: string,
   baseOrder: readonly string[],
 ): Promise<void> {
-  await chunks.writeChunks(
-    splitIntoChunks(baseOrder, CHUNK_SONG_COUNT).map((libraryIds, index) => ({
-      key: `${reignId}/${index}`,
-      value: libraryIds.join(SEPARATOR),
-    })),
+  const records: StoredRecord[] = [];
+  await forEachInBatches(
+    splitIntoChunks(baseOrder, CHUNK_SONG_COUNT),
+    (ids) => records.push({ key: `${reignId}/${records.length}`, value: ids.join(SEPARATOR) }),
+    CHUNKS_PER_TASK,
   );
+  await chunks.writeChunks(records);
 }
 
 export async function readBaseOrder(

@@ -225,7 +225,8 @@ export class LocalReign {
     this.options.onOrderChange();
   }
 
-  private publishState(): void {
+  /** Stages the counter, which must be stored with the consumed log. */
+  publishState(): void {
     const { position, remainingCount } = this.order;
     this.records.counter.set([position, position + (this.isRunning ? remainingCount : 0)]);
     this.store.setState(this.getStoreState());

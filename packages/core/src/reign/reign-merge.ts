@@ -1,5 +1,5 @@
 import type { ReignState, ReignSummary } from '../api/generated';
-import { filterInBatches, yieldToEventLoop } from '../async';
+import { BATCH_SIZE, filterInBatches, splitIntoChunks, yieldToEventLoop } from '../async';
 import type { ChunkStore } from '../ports';
 import { writeBaseOrder } from './base-order-storage';
 import { getLibraryId } from './entry';
@@ -32,9 +32,13 @@ export async function prepareReignMerge(
   };
 
   if (remote && remote.id === local?.id) {
+    const batches = splitIntoChunks(remote.consumedEntryIds, BATCH_SIZE);
+    const lastBatch = batches.pop() ?? [];
+    const earlierEntryIds = await mergeConsumedBatches(reign, batches);
     return (changedLibraryIds) => {
       mergeHeader();
-      const consumedEntryIds = mergeEvents(reign, remote);
+      const consumedEntryIds = earlierEntryIds.concat(mergeConsumedEvents(reign, lastBatch));
+      mergeOtherEvents(reign, remote);
       if (remote.unavailableLibraryIds) reign.rebuildOrder();
       else reign.rebuildOrder(changedLibraryIds);
       return { isReplaced: false, consumedEntryIds };
@@ -91,7 +95,7 @@ async function prepareAdoption(
     const libraryIds = reign.unavailable.get().unsent?.libraryIds ?? [];
     const unsent = libraryIds.length > 0 ? { libraryIds, isReplacement: false } : null;
     reign.unavailable.set({ libraryIds, unsent });
-    mergeEvents(reign, { ...remote, consumedEntryIds: [] });
+    mergeOtherEvents(reign, remote);
     reign.rebuildOrder();
     reign.addConsumedEvents(ownPlays);
     reign.insertMissingSongs(undiscoveredIds);
@@ -99,24 +103,40 @@ async function prepareAdoption(
   };
 }
 
-/** Call `reign.rebuildOrder` next. */
-function mergeEvents(reign: LocalReign, remote: ReignState): string[] {
-  const { consumedLog, insertedLog, sentEventCounts } = reign.records;
-  const [consumedCount, insertedCount] = sentEventCounts.get();
-  const isConsumedLogSent = consumedCount === consumedLog.items.length;
-  const isInsertedLogSent = insertedCount === insertedLog.items.length;
+/** Merges each batch in a task of its own. Plays are idempotent, so they may precede the cursor. */
+async function mergeConsumedBatches(reign: LocalReign, batches: string[][]): Promise<string[]> {
+  let newEntryIds: string[] = [];
+  for (const batch of batches) {
+    newEntryIds = newEntryIds.concat(mergeConsumedEvents(reign, batch));
+    reign.publishState();
+    await yieldToEventLoop();
+  }
+  return newEntryIds;
+}
 
-  const consumedEntryIds = reign.addConsumedEvents(remote.consumedEntryIds);
+/**
+ * Returns the plays that are new here. Behind an unsent local event, the server's own events are
+ * sent back to it, which is harmless.
+ */
+function mergeConsumedEvents(reign: LocalReign, entryIds: readonly string[]): string[] {
+  const { consumedLog, sentEventCounts } = reign.records;
+  const [consumedCount, insertedCount] = sentEventCounts.get();
+  const isLogSent = consumedCount === consumedLog.items.length;
+  const newEntryIds = reign.addConsumedEvents(entryIds);
+  if (isLogSent) sentEventCounts.set([consumedLog.items.length, insertedCount]);
+  return newEntryIds;
+}
+
+/** Merges all but the plays. Call `reign.rebuildOrder` next. */
+function mergeOtherEvents(reign: LocalReign, remote: ReignState): void {
+  const { insertedLog, sentEventCounts } = reign.records;
+  const [consumedCount, insertedCount] = sentEventCounts.get();
+  const isLogSent = insertedCount === insertedLog.items.length;
   reign.addInsertedEvents(remote.insertedEntries);
-  // Behind an unsent local event, the server's own events are sent back to it, which is harmless.
-  sentEventCounts.set([
-    isConsumedLogSent ? consumedLog.items.length : consumedCount,
-    isInsertedLogSent ? insertedLog.items.length : insertedCount,
-  ]);
+  if (isLogSent) sentEventCounts.set([consumedCount, insertedLog.items.length]);
 
   if (remote.unavailableLibraryIds) mergeUnavailableSongs(reign, remote.unavailableLibraryIds);
   if (remote.endedAt) reign.endReign(remote.endedAt);
-  return consumedEntryIds;
 }
 
 function mergeUnavailableSongs(reign: LocalReign, remoteIds: readonly string[]): void {

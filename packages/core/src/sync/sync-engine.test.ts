@@ -1,5 +1,7 @@
 import { createTestPhone, TestPhone } from '@regnal/dev/test-client';
 
+import { BATCH_SIZE } from '../async';
+
 function listSentEntryIds({ server }) {
   return server.listRequests('PUT /reign').flatMap(({ body }) => body.consumed ?? []);
 }
@@ -136,6 +138,39 @@ describe('merging', () => {
 
     expect(phone.playbackState).toMatchObject({ libraryId: phone.baseOrder[0], status: 'playing' });
     expect(phone.music.player.upcomingItems[0].libraryId).toBe(phone.baseOrder[5]);
+  });
+
+  describe('more plays than one task merges', () => {
+    const playCount = BATCH_SIZE + 5;
+
+    async function createPhoneWithMergedPlays() {
+      const phone = await createTestPhone();
+      const otherIds = Array.from({ length: playCount - 2 }, (_, index) => `i.other${index}`);
+      await phone.receiveReign({ consumedEntryIds: [...phone.baseOrder.slice(0, 2), ...otherIds] });
+      return phone;
+    }
+
+    test('move an idle phone past them', async () => {
+      const phone = await createPhoneWithMergedPlays();
+
+      expect(phone.playbackState.libraryId).toBe(phone.baseOrder[2]);
+    });
+
+    test('are all stored', async () => {
+      const phone = await createPhoneWithMergedPlays();
+
+      await phone.relaunch();
+
+      expect(phone.counter).toBe(`${playCount}/${playCount + 48}`);
+    });
+
+    test('are not sent back', async () => {
+      const phone = await createPhoneWithMergedPlays();
+
+      await phone.settle(5_000);
+
+      expect(listSentEntryIds(phone)).toEqual([]);
+    });
   });
 
   test('a start on another client pauses this one', async () => {
