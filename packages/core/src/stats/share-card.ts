@@ -1,6 +1,6 @@
 import type { ReignStoreState } from '../reign/types';
 import type { SongCounts, SongRecords } from './song-counts';
-import { countSongs, listStandingSentences } from './song-counts';
+import { countSongs, listUnrevokedSentences } from './song-counts';
 
 export const SHARE_CARD_ROW_COUNT = 4;
 
@@ -46,7 +46,7 @@ export function createShareCard(
 ): ShareCard {
   const reignNumber = source.type === 'sentenceList' ? undefined : source.number;
   const counts = countSongs(records, reignNumber);
-  const rows = listStandingSentences(records.sentences, reignNumber)
+  const rows = listUnrevokedSentences(records.sentences, reignNumber)
     .slice(0, SHARE_CARD_ROW_COUNT)
     .map(({ title, artist }): ShareCardRow =>
       isRedacted ? { isRedacted } : { isRedacted, title, artist },

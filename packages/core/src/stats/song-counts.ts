@@ -12,7 +12,7 @@ export interface SongRecords {
 }
 
 /** Lists the awaiting and struck sentences of reign `reignNumber`, or of every reign. */
-export function listStandingSentences(
+export function listUnrevokedSentences(
   sentences: readonly Sentence[],
   reignNumber?: number,
 ): Sentence[] {
@@ -24,7 +24,7 @@ export function listStandingSentences(
 /** Counts the banished and pardoned songs of reign `reignNumber`, or of every reign. */
 export function countSongs({ sentences, pardons }: SongRecords, reignNumber?: number): SongCounts {
   return {
-    banishedCount: listStandingSentences(sentences, reignNumber).length,
+    banishedCount: listUnrevokedSentences(sentences, reignNumber).length,
     pardonedCount: [...pardons.values()].filter((pardon) => isInReign(pardon, reignNumber)).length,
   };
 }
