@@ -17,7 +17,7 @@ export type ApplyReignMerge = (changedLibraryIds: readonly string[]) => ReignMer
 
 /**
  * Does the slow part of merging the server's reign, and returns the rest as a function, which the
- * caller runs after merging the sentences, in the same commit as the cursor. Run both on `structureQueue`.
+ * caller runs after the sentences, in the same commit as the cursor. Run both on `structureQueue`.
  */
 export async function prepareReignMerge(
   reign: LocalReign,
@@ -39,8 +39,10 @@ export async function prepareReignMerge(
       mergeHeader();
       const consumedEntryIds = earlierEntryIds.concat(mergeConsumedEvents(reign, lastBatch));
       mergeOtherEvents(reign, remote);
+      const hasChangedSongs = changedLibraryIds.length > 0 || remote.insertedEntries.length > 0;
       if (remote.unavailableLibraryIds) reign.rebuildOrder();
-      else reign.rebuildOrder(changedLibraryIds);
+      else if (hasChangedSongs) reign.rebuildOrder(changedLibraryIds);
+      else reign.publishOrder();
       return { isReplaced: false, consumedEntryIds };
     };
   }
