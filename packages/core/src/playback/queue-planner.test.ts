@@ -26,7 +26,7 @@ test('offline, plans a downloaded song that joins the order', async () => {
   const { order, planner } = await createOfflinePlanner();
 
   order.addInsertedEvent({ entryId: 'x', sortKey: 1.5 });
-  order.rebuild();
+  order.sortInsertions();
   planner.handleOrderChange();
 
   expect(planner.listUpcomingEntryIds(null, 99)).toEqual(['b', 'x', 'd']);
