@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 
 import { forEachInBatches } from '../async';
 import { AppError } from '../errors';
@@ -20,14 +20,10 @@ export async function readParsedCollection<T>(
   collection: string,
   schema: ZodType<T>,
 ): Promise<T[]> {
-  const storedRecords = await records.readCollection(collection);
-  // A compiled schema is several times faster, but needs `eval`, which a `jitless` page forbids.
-  const shouldCompile = storedRecords.length > PARSE_BATCH_SIZE && !z.config().jitless;
-  const recordSchema = shouldCompile ? z.compile(schema) : schema;
   const values: T[] = [];
   await forEachInBatches(
-    storedRecords,
-    ({ key, value }) => values.push(parseRecord(recordSchema, value, `${collection}/${key}`)),
+    await records.readCollection(collection),
+    ({ key, value }) => values.push(parseRecord(schema, value, `${collection}/${key}`)),
     PARSE_BATCH_SIZE,
   );
   return values;
