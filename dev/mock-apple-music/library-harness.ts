@@ -53,6 +53,7 @@ export class LibraryHarness {
       storage: userStorage,
       clock,
       getReignSongCount: () => this.reignSongCount,
+      listReignLibraryIds: async () => [],
       listUnavailableLibraryIds: async () => this.unavailableLibraryIds,
       applyCompleteScan: async (libraryIds) => {
         this.appliedScans.push(libraryIds);

@@ -21,7 +21,7 @@ export interface ScanOptions {
   /** The songs that the account's reign knows as available: the baseline of a first scan. */
   getReignSongCount: () => number;
   /** Lists the songs that the reign can play. A first scan has nothing else to compare IDs with. */
-  listReignLibraryIds?: () => Promise<string[]>;
+  listReignLibraryIds: () => Promise<string[]>;
   /** Runs before the scan is recorded as done, so a crash can repeat it. */
   applyCompleteScan: (playableLibraryIds: string[]) => Promise<void>;
 }
@@ -136,7 +136,7 @@ export class LibraryScanner {
   /** Under another Apple Account every known song is unseen, whatever the library's size. */
   private async countUnseenSongs({ playableIds }: CompleteListing): Promise<number> {
     if (this.copy.record.appliedScan) return (await this.copy.listUnseenIds()).playableIds.length;
-    const reignIds = (await this.options.listReignLibraryIds?.()) ?? [];
+    const reignIds = await this.options.listReignLibraryIds();
     return (await subtractInBatches(reignIds, playableIds)).length;
   }
 

@@ -8,7 +8,7 @@ import { isSameTrack } from './queue-rows';
 import type { CompanionPorts, QueueRow, RecoveredDeletion, RowAction, RowOutcome } from './types';
 import type { WarrantApi } from './warrant-api';
 
-/** The server releases a claim after a day, and a Mac can sleep between claim and deletion. */
+/** A phone's lookup can release a day-old claim, and a Mac can sleep between claim and deletion. */
 const MAX_CLAIM_AGE_MS = 60_000;
 
 const journalEntrySchema = z.object({
