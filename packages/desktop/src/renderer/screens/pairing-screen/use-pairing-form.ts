@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { useBridge } from '../../hooks/use-bridge';
 import { useCommand } from '../../hooks/use-command';
 
-export function usePairingForm() {
+interface PairingFormModel {
+  code: string;
+  isComplete: boolean;
+  isSubmitted: boolean;
+  isPairing: boolean;
+  addCharacters(characters: string): void;
+  deleteLastCharacter(): void;
+  submitCode(): void;
+}
+
+export function usePairingForm(): PairingFormModel {
   const bridge = useBridge();
   const [code, setCode] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
