@@ -21,8 +21,13 @@ async function waitUntilDrawn(page: Page): Promise<void> {
   for (let frameIndex = 0; frameIndex < 4; frameIndex++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  // A hidden image loads lazily, so it never completes.
   await expect
-    .poll(() => page.evaluate(() => [...document.images].every((image) => image.complete)))
+    .poll(() =>
+      page.evaluate(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+      ),
+    )
     .toBe(true);
 }
 

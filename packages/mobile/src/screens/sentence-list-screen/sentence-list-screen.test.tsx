@@ -84,6 +84,16 @@ describe('search', () => {
     expect(screen.queryByText('Harbor')).toBeNull();
   });
 
+  it('ignores a late layout event from a row that the search removed', async () => {
+    await renderSentences([buildSentence('Harbor'), buildSentence('Tide')]);
+    const [secondRow] = screen.container.queryAll(({ props }) => props.index === 1);
+    const { onLayout } = secondRow.props;
+
+    await searchFor('harbor');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 68 } } })).not.toThrow();
+  });
+
   it('points to matches under another tab', async () => {
     await renderSentences([buildSentence('Harbor'), buildSentence('Gull', { state: 'struck' })]);
 
