@@ -71,7 +71,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   const notice = <PlayerNotice onOpenHelp={onOpenHelp} />;
-  const minArtworkSize = hasLargeText ? LARGE_TEXT_MIN_ARTWORK_SIZE : MIN_ARTWORK_SIZE;
+  const minArtworkSize = isShort && hasLargeText ? LARGE_TEXT_MIN_ARTWORK_SIZE : MIN_ARTWORK_SIZE;
   const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
 
   return (

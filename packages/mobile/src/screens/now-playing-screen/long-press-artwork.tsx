@@ -86,7 +86,7 @@ export function LongPressArtwork({ size }: { size: number }) {
         }}
       >
         <Artwork {...artwork} size={size} radius={radii.card} isCrossFading />
-        <LongPressOverlay progress={progress} />
+        <LongPressOverlay progress={progress} size={size} />
       </Animated.View>
     </GestureDetector>
   );

@@ -9,13 +9,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+const RING_BOX_SIZE = 100;
+const MIN_SIZE_WITH_CAPTION = 140;
 const RING = { cx: 50, cy: 50, r: 46, fill: 'none', strokeWidth: 5 };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+interface LongPressOverlayProps {
+  progress: SharedValue<number>;
+  /** The side of the artwork, in points. */
+  size: number;
+}
+
 /** Covers its parent with a ring that fills as `progress` goes from 0 to 1. */
-export function LongPressOverlay({ progress }: { progress: SharedValue<number> }) {
+export function LongPressOverlay({ progress, size }: LongPressOverlayProps) {
+  const ringSize = Math.min(RING_BOX_SIZE, size * 0.75);
   const { t } = useTranslation('nowPlaying');
   const overlayStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.2], [0, 1], 'clamp'),
@@ -26,9 +35,9 @@ export function LongPressOverlay({ progress }: { progress: SharedValue<number> }
 
   return (
     <Animated.View aria-hidden style={[styles.overlay, overlayStyle]}>
-      <View className="size-25 items-center justify-center">
+      <View className="items-center justify-center" style={{ width: ringSize, height: ringSize }}>
         <View className="absolute inset-0" style={{ transform: [{ rotate: '-90deg' }] }}>
-          <Svg width={100} height={100}>
+          <Svg width={ringSize} height={ringSize} viewBox={`0 0 ${RING_BOX_SIZE} ${RING_BOX_SIZE}`}>
             <Circle {...RING} stroke={colors.track} />
             <AnimatedCircle
               {...RING}
@@ -39,11 +48,13 @@ export function LongPressOverlay({ progress }: { progress: SharedValue<number> }
             />
           </Svg>
         </View>
-        <Icon name="x" size={48} color="primary" />
+        <Icon name="x" size={ringSize / 2} color="primary" />
       </View>
-      <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
-        {t('longPressProgress')}
-      </Text>
+      {size >= MIN_SIZE_WITH_CAPTION && (
+        <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
+          {t('longPressProgress')}
+        </Text>
+      )}
     </Animated.View>
   );
 }
