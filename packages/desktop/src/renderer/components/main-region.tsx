@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type HostInstance, View } from 'react-native';
 
 /** Takes the focus whenever `label` changes, so that a screen reader announces the new screen. */
 export function MainRegion({ label, children }: { label: string; children: ReactNode }) {
   const region = useRef<HostInstance>(null);
 
-  useEffect(() => {
+  // In a layout effect, so that a field that focuses itself afterwards keeps the focus.
+  useLayoutEffect(() => {
     region.current?.focus();
   }, [label]);
 

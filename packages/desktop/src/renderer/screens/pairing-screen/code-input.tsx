@@ -1,6 +1,6 @@
 import { normalizePairingCode, PAIRING_CODE_LENGTH } from '@regnal/core/warrants';
 import { colors, fonts, radii } from '@regnal/ui';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
 
@@ -33,8 +33,9 @@ export function CodeInput({
 }: CodeInputProps) {
   const cells = useRef<OTPTextView>(null);
 
+  // A layout effect moves the focus before the next key arrives, which may be Tab.
   // It also runs after a refusal, when the submit button may have taken the focus.
-  useEffect(() => {
+  useLayoutEffect(() => {
     // `setValue` focuses the last character's cell, so a trailing space focuses the next free one.
     cells.current?.setValue(`${code} `.slice(0, PAIRING_CODE_LENGTH));
   }, [code, isRefused]);
