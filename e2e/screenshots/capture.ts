@@ -16,19 +16,19 @@ const BROWSER_SIZES = [
   { width: 1280, height: 800 },
 ] as const;
 
+/** Returns whether every image has loaded. A lazy one that is out of view would never start. */
+function loadAllImages(): boolean {
+  const images = [...document.images];
+  for (const image of images) image.loading = 'eager';
+  return images.every((image) => image.complete);
+}
+
 async function waitUntilDrawn(page: Page): Promise<void> {
   // A resize takes one frame to measure and another to lay out, and can request larger artwork.
   for (let frameIndex = 0; frameIndex < 4; frameIndex++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
-  // A hidden image loads lazily, so it never completes.
-  await expect
-    .poll(() =>
-      page.evaluate(() =>
-        [...document.images].every((image) => image.complete || !image.checkVisibility()),
-      ),
-    )
-    .toBe(true);
+  await expect.poll(() => page.evaluate(loadAllImages)).toBe(true);
 }
 
 /** Returns whether any view moved. */
