@@ -12,7 +12,7 @@ export const i18n = createInstance();
 
 // Numbers and dates follow the system's locale even where the text falls back to English.
 void i18n.init({
-  lng: navigator.language,
+  lng: new Intl.NumberFormat().resolvedOptions().locale,
   fallbackLng: 'en',
   resources: { en: { companion } },
   initAsync: false,
