@@ -10,7 +10,7 @@ export function ErrorText({ children, className = '' }: { children: string; clas
   return (
     <View role="alert" className={`flex-row items-center gap-2 ${className}`}>
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="small" color="danger" className="shrink">
+      <Text variant="small" color="danger" className="min-w-0 shrink">
         {children}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/use-has-large-text';
 import { colors } from '../tokens';
 import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
@@ -13,6 +14,8 @@ interface TextFieldProps extends Omit<OutlinedInputProps, 'isInvalid' | 'content
 }
 
 export function TextField({ label, icon, error, ...props }: TextFieldProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View className="gap-2">
       <View>
@@ -32,7 +35,7 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
           </View>
         )}
       </View>
-      {error ? <ErrorText className="px-5">{error}</ErrorText> : null}
+      {error ? <ErrorText className={hasLargeText ? '' : 'px-5'}>{error}</ErrorText> : null}
     </View>
   );
 }

@@ -23,7 +23,7 @@ import { PlayerNotice } from './player-notice';
 import { ShortcutLegend } from './shortcut-legend';
 
 const MIN_ARTWORK_SIZE = 140;
-const LARGE_TEXT_MIN_ARTWORK_SIZE = 72;
+const SHORT_WINDOW_MIN_ARTWORK_SIZE = 72;
 const COMPACT_MAX_WIDTH = 520;
 const WIDE_MAX_WIDTH = 1120;
 
@@ -71,7 +71,7 @@ function CompactLayout({ onOpenHelp }: LayoutProps) {
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   const notice = <PlayerNotice onOpenHelp={onOpenHelp} />;
-  const minArtworkSize = isShort && hasLargeText ? LARGE_TEXT_MIN_ARTWORK_SIZE : MIN_ARTWORK_SIZE;
+  const minArtworkSize = isShort ? SHORT_WINDOW_MIN_ARTWORK_SIZE : MIN_ARTWORK_SIZE;
   const columnWidth = Math.min(useWindowDimensions().width, COMPACT_MAX_WIDTH) - 2 * sizes.gutter;
 
   return (

@@ -9,6 +9,7 @@ import {
   Screen,
   sizes,
   Text,
+  useHasLargeText,
   useIsShort,
   useIsWide,
 } from '@regnal/ui';
@@ -31,6 +32,7 @@ export function ReignCompleteScreen() {
   const countUp = useCountUp();
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   if (!reign?.endedAt) return null;
 
@@ -83,7 +85,7 @@ export function ReignCompleteScreen() {
         <Text
           role="heading"
           aria-level={1}
-          variant={isShort ? 'title' : 'display'}
+          variant={isShort || hasLargeText ? 'title' : 'display'}
           color="primary"
           className="text-center"
         >
